@@ -1,0 +1,24 @@
+import { LIMITS } from "./limits.js";
+import { HOUR, msBetween } from "./time.js";
+
+export const FAILURE_REASONS = {
+	rejected: "The text service refused it.",
+	undelivered: "It didn't reach the phone. Check the number.",
+	unconfirmed: "The text service didn't answer, so it may not have gone out.",
+	optedOut: "This phone has opted out of texts.",
+	unreachable: "Texts can't go to this country or kind of number.",
+	dailyLimit: "Today's limit on texts has been reached.",
+	partyLimit: `A party can be sent ${LIMITS.textsPerParty} texts at most.`,
+	stale: "It waited over an hour for a connection, so it was held back.",
+	overtaken: "The party left the list or changed its number before it could go out.",
+};
+
+export const isUnread = (message) => !message.read;
+export const isOutgoing = (message) => message.direction === "out";
+export const isStale = (message, now) => !!message.template && msBetween(message.at, now) > HOUR;
+export const canRetry = ({ status, failure }) => status === "failed" && failure !== "partyLimit";
+
+export const messagesOf = ({ messages }, partyId) =>
+	messages.filter((message) => message.partyId === partyId);
+
+export const lastTextFailed = (thread) => thread.findLast(isOutgoing)?.status === "failed";

@@ -1,0 +1,4 @@
+export const ROLES = ["host", "manager"];
+
+/** Managers can do everything a host can. */
+export const mayActAs = (role, neededRole) => role === "manager" || role === neededRole;

@@ -1,0 +1,75 @@
+import { findById } from "../lists.js";
+import { Refusal } from "../refusal.js";
+import { creditSeating, shiftIdToCredit, withdrawSeating } from "../shifts.js";
+import { requireRow } from "../snapshot.js";
+import {
+	canBecome,
+	describeState,
+	isOccupied,
+	NOBODY_SEATED,
+	seatingWarnings,
+	winsTable,
+} from "../tables.js";
+import { laterOf } from "../time.js";
+import { requireSeatable, seatingAsSeen } from "./seating.js";
+
+function walkIns({ guestCount, seatedAt }, at) {
+	if (!guestCount) throw new Refusal("bad_input", "Say how many guests sat down.", "guestCount");
+	return { guestCount, currentPartyId: null, seatedAt: seatedAt && seatedAt < at ? seatedAt : at };
+}
+
+function guestsPaying(snapshot, table, seen, at) {
+	const { guestCount, seatedAt, currentPartyId } = { ...table, ...seen };
+	// The party that the host saw here may have been moved or put back on the list since.
+	const stillHere = findById(snapshot.parties, currentPartyId)?.tableId === table.id;
+	return {
+		guestCount,
+		seatedAt: seatedAt ?? at,
+		currentPartyId: stillHere ? currentPartyId : null,
+	};
+}
+
+function guestsAfter(snapshot, table, args, { at, waited }) {
+	if (!isOccupied(args)) return NOBODY_SEATED;
+	if (args.state === "seated") return walkIns(args, at);
+	return guestsPaying(snapshot, table, waited ? args : {}, at);
+}
+
+function requireAllowed(snapshot, table, { state, guestCount, override }) {
+	if (state === "seated") {
+		requireSeatable(table, seatingWarnings(snapshot, table, guestCount), override);
+	} else if (!canBecome(table, state)) {
+		throw new Refusal("wrong_table_state", `${describeState(table)}, so that can't be done now.`);
+	}
+}
+
+function shiftsAfter(snapshot, args, { guestCount, seatedAt }, context) {
+	if (args.undoes) return withdrawSeating(snapshot, args.undoes);
+	if (args.state !== "seated") return [];
+	const seating = { id: context.id, guests: guestCount, at: seatedAt };
+	return creditSeating(snapshot, seating, shiftIdToCredit(snapshot, args, context));
+}
+
+/** "Seated" here is for guests who did not wait. `undoes` names the action that seated them. */
+export function setTableState(snapshot, args, context) {
+	const table = requireRow(snapshot.tables, args.tableId, "table");
+	const guests = guestsAfter(snapshot, table, args, context);
+	if (!context.waited) requireAllowed(snapshot, table, args);
+	const shifts = shiftsAfter(snapshot, args, guests, context);
+	if (winsTable(table, context)) {
+		const stateAt = laterOf(context.at, table.stateAt);
+		return { shifts, tables: [{ ...table, ...guests, state: args.state, stateAt }] };
+	}
+	const agree = table.state === args.state && args.state !== "seated";
+	return {
+		shifts,
+		notice: agree ? undefined : `Another device changed it later, so ${describeState(table)}.`,
+	};
+}
+
+export function tableStateAsSeen(snapshot, args) {
+	if (args.state === "seated") return seatingAsSeen(snapshot, args);
+	if (args.state !== "checkdown") return {};
+	const { guestCount, seatedAt, currentPartyId } = findById(snapshot.tables, args.tableId);
+	return { guestCount, seatedAt, currentPartyId };
+}
