@@ -28,6 +28,7 @@ export default defineConfig([
 		rules: {
 			eqeqeq: "error",
 			"no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+			"no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
 			"prefer-const": "error",
 			"import/named": "error",
 			"import/no-cycle": ["error", { ignoreExternal: true }],

@@ -103,11 +103,13 @@ export const removal = record({ status: field.oneOf(REMOVED_STATUSES) });
 export const message = record({ id, body: field.requiredText("a text", LIMITS.textLength) });
 export const reading = record({ through: field.time.optional() });
 
-export const guestCodeRequest = record({ phone: field.typedPhone });
-export const guestDetails = guestCodeRequest.extend({
+export const guestDetails = record({
 	name: field.requiredLine("your name"),
 	size: field.wholeNumber("The party size", 1, LIMITS.remotePartySize),
+	phone: field.typedPhone,
 });
+// The page sends the name and size too, so that a mistake in them is caught before a code is spent.
+export const guestCodeRequest = guestDetails.partial({ name: true, size: true });
 export const guestJoin = guestDetails.merge(codeEntry);
 
 export const serverEdit = named.extend({ active: flag }).partial();

@@ -3,6 +3,7 @@ import { isSeated, openParties, waitMinutes } from "./parties.js";
 import { medianOf, tallyOf } from "./tally.js";
 import { HOUR, shiftTime } from "./time.js";
 
+export const USUAL_PARTY_SIZE = 2;
 export const QUOTE_STEP = 5;
 const MINUTES_PER_PARTY_AHEAD = 5;
 

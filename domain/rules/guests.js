@@ -20,15 +20,11 @@ export function joinRefusal(snapshot, now) {
 	return full ? new Refusal("list_full", "List is full online; please see the host.") : undefined;
 }
 
-/** A phone that is on the list already may always ask, so that it can be shown its place. */
-export function requireJoinable(snapshot, phone, now) {
-	const refusal = !openPartyWithPhone(snapshot, phone) && joinRefusal(snapshot, now);
-	if (refusal) throw refusal;
-}
-
+/** A phone that is on the list already keeps the place that it has. */
 export function joinList(snapshot, { name, size, phone }, context) {
-	requireJoinable(snapshot, phone, context.now);
 	if (openPartyWithPhone(snapshot, phone)) return {};
+	const refusal = joinRefusal(snapshot, context.now);
+	if (refusal) throw refusal;
 	return addParty(snapshot, { id: context.id, name, size, phone, source: "remote" }, context);
 }
 

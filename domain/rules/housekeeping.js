@@ -11,12 +11,11 @@ export const idleShiftsBefore = (now) => shiftTime(now, -6 * HOUR);
 export function closeForgotten(snapshot, _args, { now }) {
 	const today = localDate(now, snapshot.restaurant.timeZone);
 	const isIdle = (shift) => laterOf(shift.startAt, shift.lastSeatedAt) <= idleShiftsBefore(now);
-	return {
-		parties: openParties(snapshot)
-			.filter((party) => party.createdAt <= forgottenPartiesBefore(now))
-			.map((party) => removed(party, "cancelled", now)),
-		shifts: snapshot.shifts
-			.filter((shift) => isRunning(shift) && shift.date < today && isIdle(shift))
-			.map((shift) => ended(shift, now)),
-	};
+	const parties = openParties(snapshot)
+		.filter((party) => party.createdAt <= forgottenPartiesBefore(now))
+		.map((party) => removed(party, "cancelled", now));
+	const shifts = snapshot.shifts
+		.filter((shift) => isRunning(shift) && shift.date < today && isIdle(shift))
+		.map((shift) => ended(shift, now));
+	return parties.length || shifts.length ? { parties, shifts } : {};
 }

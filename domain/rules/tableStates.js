@@ -68,7 +68,7 @@ export function setTableState(snapshot, args, context) {
 }
 
 export function tableStateAsSeen(snapshot, args) {
-	if (args.state === "seated") return seatingAsSeen(snapshot, args);
+	if (args.state === "seated" || args.undoes) return seatingAsSeen(snapshot, args);
 	if (args.state !== "checkdown") return {};
 	const { guestCount, seatedAt, currentPartyId } = findById(snapshot.tables, args.tableId);
 	return { guestCount, seatedAt, currentPartyId };
