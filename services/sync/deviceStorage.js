@@ -1,0 +1,76 @@
+import { asOf, RETENTION } from "@porchlight/domain/snapshot.js";
+import { msBetween } from "@porchlight/domain/time.js";
+
+// Under each restaurant: `snapshot`, and `action:<id>` for each entry of the write queue.
+const PREFIX = "porchlight:restaurant:";
+
+const keysUnder = async (storage, prefix) =>
+	(await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export const isExpired = (time, now) => msBetween(time, now) > RETENTION;
+
+/** One restaurant's part of AsyncStorage. `onWritten` hears whether all that was asked is stored. */
+export function openDeviceStorage(storage, restaurantId, onWritten) {
+	const snapshotKey = `${PREFIX}${restaurantId}:snapshot`;
+	const actionKey = (id) => `${PREFIX}${restaurantId}:action:${id}`;
+	const unwritten = new Map();
+	let writing = Promise.resolve();
+
+	// A write that fails stays here, and is tried again with the next one.
+	async function flush() {
+		let failed = false;
+		for (const [key, value] of [...unwritten]) {
+			try {
+				await (value ? storage.setItem(key, JSON.stringify(value)) : storage.removeItem(key));
+				if (unwritten.get(key) === value) unwritten.delete(key);
+			} catch {
+				failed = true;
+			}
+		}
+		onWritten(!failed);
+		return !failed;
+	}
+
+	function write(key, value) {
+		unwritten.set(key, value);
+		writing = writing.then(flush);
+		return writing;
+	}
+
+	async function read() {
+		const stored = await storage.multiGet(await keysUnder(storage, actionKey("")));
+		// The server can supply the snapshot again. It cannot supply the queue, so that read may throw.
+		const saved = await storage
+			.getItem(snapshotKey)
+			.then(JSON.parse)
+			.catch(() => null);
+		return { ...saved, entries: stored.map(([, json]) => JSON.parse(json)).filter(Boolean) };
+	}
+
+	return {
+		read,
+		saveSnapshot: (saved) => write(snapshotKey, saved),
+		saveEntry: (entry) => write(actionKey(entry.id), entry),
+		removeEntry: (entry) => write(actionKey(entry.id), null),
+		finish: () => writing,
+	};
+}
+
+/** Clears one restaurant's data from the device, or every restaurant's. */
+export async function clearRestaurantData(storage, restaurantId) {
+	await storage.multiRemove(
+		await keysUnder(storage, restaurantId ? `${PREFIX}${restaurantId}:` : PREFIX),
+	);
+}
+
+/** Guests' details leave the device on time, also for a restaurant that is never opened again. */
+export async function expireGuestData(storage, now) {
+	for (const [key, json] of await storage.multiGet(await keysUnder(storage, PREFIX))) {
+		const stored = JSON.parse(json);
+		if (!isExpired(stored.snapshot?.serverTime ?? stored.at, now)) continue;
+		const snapshot = stored.snapshot && asOf({ ...stored.snapshot, parties: [] }, now);
+		await (snapshot
+			? storage.setItem(key, JSON.stringify({ ...stored, snapshot }))
+			: storage.removeItem(key));
+	}
+}
