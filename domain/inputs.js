@@ -73,6 +73,10 @@ export const tableLayout = record({
 
 export const newTable = tableLayout.extend({ id, rotation: tableLayout.shape.rotation.default(0) });
 
+export const tableRow = tableLayout
+	.pick({ label: true })
+	.extend({ count: field.wholeNumber("The count", 1, LIMITS.tablesInRow) });
+
 export const tableBatch = record({
 	add: field.listOf(newTable, LIMITS.tables),
 	edit: field.listOf(tableLayout.partial().extend({ id }), LIMITS.tables),

@@ -11,6 +11,7 @@ export const LIMITS = {
 	quoteMin: 600,
 	rooms: 20,
 	tables: 500,
+	tablesInRow: 50,
 	servers: 200,
 	members: 200,
 	openParties: 500,

@@ -2,6 +2,19 @@ export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + value
 export const findById = (rows, id) => rows.find((row) => row.id === id);
 export const pick = (row, fields) => Object.fromEntries(fields.map((field) => [field, row[field]]));
 
+export const mapValues = (object, change) =>
+	Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
+/** The fields of `edited` that differ from `original`. */
+export const changedFields = (original, edited) =>
+	pick(
+		edited,
+		Object.keys(edited).filter((field) => edited[field] !== original[field]),
+	);
+
+export const toggled = (items, item) =>
+	items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
 /** A comparator: ascending by the first key, then by the next among equals. */
 export const ascending =
 	(...keys) =>

@@ -30,6 +30,10 @@ export function fillTemplate(template, { restaurant, publicUrl }, party) {
 		// Only the server makes links, so a text that is still on the device has none yet.
 		link: party.linkToken ? publicUrl + partyPath(party) : "(link)",
 	};
-	const body = straighten(template.replace(PLACEHOLDER, (_, name) => values[foldCase(name)]));
+	const body = straighten(
+		template.replace(PLACEHOLDER, (typed, name) =>
+			PLACEHOLDERS.includes(foldCase(name)) ? values[foldCase(name)] : typed,
+		),
+	);
 	return [...body].slice(0, LIMITS.textLength).join("");
 }

@@ -1,5 +1,5 @@
 import { dragBox } from "./drag.js";
-import { boxAround, boxBetween, vectorBetween } from "./geometry.js";
+import { boxAround, boxBetween, moved, vectorBetween } from "./geometry.js";
 import { handleAt, tableAt } from "./hitTest.js";
 import { resizeFrame } from "./resize.js";
 import { rotateFrame } from "./rotate.js";
@@ -28,7 +28,10 @@ export function grabAt({ tables, selectedIds, snapping, selectingSeveral }, from
 export function pullTo(grab, to) {
 	"worklet";
 	const travel = vectorBetween(grab.from, to);
-	if (grab.kind === "move") return dragBox(grab.box, travel, grab.magnets);
+	if (grab.kind === "move") {
+		const { offset, guides } = dragBox(grab.box, travel, grab.magnets);
+		return { offset, guides, frame: moved(grab.tables[0], offset) };
+	}
 	if (grab.kind === "resize") return resizeFrame(grab.tables[0], grab.handle, travel, grab.magnets);
 	if (grab.kind === "rotate") return { frame: rotateFrame(grab.tables[0], grab.from, to) };
 	return { lasso: boxBetween(grab.from, to) };

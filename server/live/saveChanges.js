@@ -1,4 +1,4 @@
-import { findById, pick } from "@porchlight/domain/lists.js";
+import { changedFields, findById } from "@porchlight/domain/lists.js";
 import { COLLECTIONS } from "@porchlight/domain/snapshot.js";
 import { hourOfParty } from "@porchlight/domain/stats.js";
 import { foldCase } from "@porchlight/domain/text.js";
@@ -47,10 +47,10 @@ async function saveRows(tx, before, name, rows) {
 	const added = [];
 	for (const row of rows) {
 		const old = findById(before[name], row.id);
-		const changed = Object.keys(row).filter((field) => row[field] !== old?.[field]);
-		const values = { ...pick(row, changed), ...BOOKKEEPING[name]?.(row, old, restaurant) };
+		const changed = changedFields(old ?? {}, row);
+		const values = { ...changed, ...BOOKKEEPING[name]?.(row, old, restaurant) };
 		if (!old) added.push({ ...values, restaurantId: restaurant.id });
-		else if (changed.length)
+		else if (Object.keys(changed).length)
 			await tx
 				.update(table)
 				.set(values)

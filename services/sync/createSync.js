@@ -22,7 +22,7 @@ const TIMING_MS = {
 
 /**
  * Keeps one restaurant on this device in step with the server. Its `store` holds the `view` to
- * show, the queue's `entries`, whether it is `online`, and any `storageProblem`.
+ * show, the server's time (`now`), the queue's `entries`, whether it is `online`, and any `storageProblem`.
  * `tell` is how the host hears of `news`, a `refusal`, a `notice` and `lostAccess`.
  */
 export function createSync(options) {
@@ -30,6 +30,7 @@ export function createSync(options) {
 	const { timing = TIMING_MS, deviceTime = Date.now, listen = listenForChanges } = options;
 	const store = createStore(() => ({
 		view: null,
+		now: null,
 		entries: [],
 		online: true,
 		storageProblem: null,
@@ -89,7 +90,7 @@ export function createSync(options) {
 
 	const drawing = deferred(() => {
 		const view = copy.current() && project(copy.current(), queue.all(), now());
-		if (view) store.setState((state) => ({ view: reuseUnchanged(state.view, view) }));
+		if (view) store.setState((state) => ({ view: reuseUnchanged(state.view, view), now: now() }));
 	});
 
 	// Each redraw runs the whole queue again, so a long queue is redrawn less often.
@@ -155,7 +156,8 @@ export function createSync(options) {
 		now,
 		open,
 		close,
-		refresh: () => (stopListening ? copy.refresh() : open()),
+		tick: () => store.setState({ now: now() }),
+		refresh: () => stopListening && copy.refresh(),
 		dismiss: queue.dismiss,
 		...createDispatcher({ store, queue, sender, newId, now }),
 	};

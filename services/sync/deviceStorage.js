@@ -1,5 +1,5 @@
-import { asOf, RETENTION } from "@porchlight/domain/snapshot.js";
-import { msBetween } from "@porchlight/domain/time.js";
+import { RETENTION } from "@porchlight/domain/snapshot.js";
+import { msBetween, toIso } from "@porchlight/domain/time.js";
 
 // Under each restaurant: `snapshot`, and `action:<id>` for each entry of the write queue.
 const PREFIX = "porchlight:restaurant:";
@@ -56,6 +56,14 @@ export function openDeviceStorage(storage, restaurantId, onWritten) {
 	};
 }
 
+/** How many actions, at any restaurant, only this device has. */
+export async function countUnsavedActions(storage) {
+	const keys = (await keysUnder(storage, PREFIX)).filter((key) => key.includes(":action:"));
+	return (await storage.multiGet(keys)).filter(
+		([, json]) => JSON.parse(json)?.status !== "accepted",
+	).length;
+}
+
 /** Clears one restaurant's data from the device, or every restaurant's. */
 export async function clearRestaurantData(storage, restaurantId) {
 	await storage.multiRemove(
@@ -64,13 +72,16 @@ export async function clearRestaurantData(storage, restaurantId) {
 }
 
 /** Guests' details leave the device on time, also for a restaurant that is never opened again. */
-export async function expireGuestData(storage, now) {
-	for (const [key, json] of await storage.multiGet(await keysUnder(storage, PREFIX))) {
-		const stored = JSON.parse(json);
-		if (!isExpired(stored.snapshot?.serverTime ?? stored.at, now)) continue;
-		const snapshot = stored.snapshot && asOf({ ...stored.snapshot, parties: [] }, now);
-		await (snapshot
-			? storage.setItem(key, JSON.stringify({ ...stored, snapshot }))
-			: storage.removeItem(key));
+export async function expireGuestData(storage, deviceTime) {
+	const keys = await keysUnder(storage, PREFIX);
+	for (const restaurantId of new Set(keys.map((key) => key.slice(PREFIX.length).split(":")[0]))) {
+		const disk = openDeviceStorage(storage, restaurantId, () => {});
+		const { snapshot, clockOffset = 0, entries } = await disk.read();
+		const now = toIso(deviceTime + clockOffset);
+		for (const entry of entries.filter(({ at }) => isExpired(at, now))) disk.removeEntry(entry);
+		if (snapshot && isExpired(snapshot.serverTime, now)) {
+			disk.saveSnapshot({ clockOffset, snapshot: { ...snapshot, parties: [], messages: [] } });
+		}
+		await disk.finish();
 	}
 }

@@ -22,7 +22,7 @@ export function createDispatcher({ store, queue, sender, newId, now }) {
 		const args = { ...action.args, ...ACTIONS[name].asSeen?.(view, action.args) };
 		queue.dismiss(id);
 		queue.add({ ...action, args, status: "queued", waited: !online });
-		store.setState({ view: next });
+		store.setState({ view: next, now: action.at });
 		sender.start();
 		return id;
 	}
@@ -44,6 +44,7 @@ export function createDispatcher({ store, queue, sender, newId, now }) {
 				setAside(entry.name, entry.args, error, entry.id);
 			}
 		}
+		return id;
 	}
 
 	return { dispatch, setAside, retry };

@@ -1,0 +1,25 @@
+import Stack from "./Stack.jsx";
+import Text from "./Text.jsx";
+
+/** A label over a control, with its error, warning or hint beneath. */
+export default function Field({ label, error, warning, hint, style, children }) {
+	const problem = error ?? warning;
+	return (
+		<Stack gap="xs" style={style}>
+			<Text variant="label" tone="muted">
+				{label}
+			</Text>
+			{children}
+			{problem && (
+				<Text variant="label" tone={error ? "red" : "amber"} role="alert">
+					{problem}
+				</Text>
+			)}
+			{hint && !problem && (
+				<Text variant="caption" tone="muted">
+					{hint}
+				</Text>
+			)}
+		</Stack>
+	);
+}

@@ -1,0 +1,42 @@
+import { themedStyles, useTheme } from "../../hooks/useTheme.js";
+import Icon from "./Icon.jsx";
+import Touchable from "./Touchable.jsx";
+
+export default function IconButton({
+	icon,
+	label,
+	tone,
+	quiet,
+	style,
+	children,
+	onPress,
+	...props
+}) {
+	const styles = useStyles();
+	const { tinted } = useTheme();
+	return (
+		<Touchable
+			aria-label={label}
+			onPress={() => onPress?.()}
+			style={[styles.button, tinted[tone], quiet && styles.quiet, style]}
+			{...props}
+		>
+			{icon && <Icon name={icon} tone={tone ?? (quiet ? "muted" : "plain")} />}
+			{children}
+		</Touchable>
+	);
+}
+
+const useStyles = themedStyles(({ color, radius, target }) => ({
+	button: {
+		width: target,
+		height: target,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: radius.md,
+		borderWidth: 1,
+		borderColor: color.hairline,
+		backgroundColor: color.raised,
+	},
+	quiet: { borderColor: "transparent", backgroundColor: "transparent" },
+}));

@@ -1,0 +1,24 @@
+import { useController } from "react-hook-form";
+import Field from "./Field.jsx";
+import Stepper from "./Stepper.jsx";
+
+export default function NumberField({ form, name, label, hint, style, onEdit, ...range }) {
+	const { field, fieldState } = useController({ control: form.control, name });
+
+	function change(value) {
+		field.onChange(value);
+		onEdit?.(value);
+	}
+
+	return (
+		<Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+			<Stepper
+				label={label}
+				value={field.value}
+				invalid={fieldState.invalid}
+				onChange={change}
+				{...range}
+			/>
+		</Field>
+	);
+}

@@ -1,0 +1,86 @@
+import { useEffect } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayout } from "../../hooks/useLayout.js";
+import { themedStyles } from "../../hooks/useTheme.js";
+import { closeSheet, leaveSheet, useSheetStore } from "../../stores/useSheetStore.js";
+import Button from "./Button.jsx";
+import IconButton from "./IconButton.jsx";
+import Stack from "./Stack.jsx";
+import Text from "./Text.jsx";
+
+const keepEditing = () => useSheetStore.setState({ askingToDiscard: false });
+
+const DISCARD_QUESTION = (
+	<>
+		<Text variant="strong" grow role="alert">
+			Discard what you typed?
+		</Text>
+		<Button label="Keep" onPress={keepEditing} />
+		<Button label="Discard" tone="red" onPress={closeSheet} />
+	</>
+);
+
+/** The frame of whatever is passed to `openSheet`. While it is `unsaved`, leaving it asks first. */
+export default function Sheet({ title, subtitle, footer, unsaved = false, scrollProps, children }) {
+	const styles = useStyles();
+	const { isPhone } = useLayout();
+	const insets = useSafeAreaInsets();
+	const askingToDiscard = useSheetStore((state) => state.askingToDiscard);
+
+	useEffect(() => useSheetStore.setState({ unsaved }), [unsaved]);
+
+	return (
+		<View style={[styles.sheet, isPhone && [styles.onPhone, { paddingBottom: insets.bottom }]]}>
+			<Stack row style={styles.header}>
+				<Stack grow gap="none">
+					<Text id="sheet-title" variant="title" role="heading" aria-level={2} numberOfLines={2}>
+						{title}
+					</Text>
+					{subtitle && <Text tone="muted">{subtitle}</Text>}
+				</Stack>
+				<IconButton icon="close" label="Close" onPress={leaveSheet} style={styles.close} />
+			</Stack>
+			<ScrollView
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.body}
+				{...scrollProps}
+			>
+				{children}
+			</ScrollView>
+			{footer && (
+				<Stack row style={styles.footer}>
+					{askingToDiscard ? DISCARD_QUESTION : footer}
+				</Stack>
+			)}
+		</View>
+	);
+}
+
+const useStyles = themedStyles(({ color, panel, space, radius }) => ({
+	sheet: {
+		...panel,
+		flexShrink: 1,
+		width: "100%",
+		maxWidth: 520,
+		marginVertical: space.lg,
+		overflow: "hidden",
+		borderRadius: radius.xxl,
+	},
+	onPhone: { marginBottom: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+	header: { paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom: space.sm },
+	close: { borderRadius: radius.pill },
+	body: {
+		gap: space.lg,
+		paddingHorizontal: space.xl,
+		paddingTop: space.sm,
+		paddingBottom: space.xl,
+	},
+	footer: {
+		justifyContent: "flex-end",
+		paddingHorizontal: space.xl,
+		paddingVertical: space.md,
+		borderTopWidth: 1,
+		borderColor: color.hairline,
+	},
+}));

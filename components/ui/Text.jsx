@@ -1,0 +1,35 @@
+import { mapValues } from "@porchlight/domain/lists.js";
+import { Text as PlainText } from "react-native";
+import { themedStyles } from "../../hooks/useTheme.js";
+
+/** `variant` is one of the theme's type styles, and `tone` one of its inks. */
+export default function Text({
+	variant = "body",
+	tone = "plain",
+	centered,
+	grow,
+	style,
+	...props
+}) {
+	const styles = useStyles();
+	return (
+		<PlainText
+			maxFontSizeMultiplier={1.4}
+			style={[
+				styles[variant],
+				styles[tone],
+				centered && styles.centered,
+				grow && styles.grow,
+				style,
+			]}
+			{...props}
+		/>
+	);
+}
+
+const useStyles = themedStyles(({ type, ink }) => ({
+	...mapValues(type, (face) => ({ ...face, flexShrink: 1 })),
+	...mapValues(ink, (color) => ({ color })),
+	centered: { textAlign: "center" },
+	grow: { flex: 1 },
+}));

@@ -1,0 +1,18 @@
+import { persistedStore } from "./persisted.js";
+
+export const useSessionStore = persistedStore("session", (set) => ({
+	token: null,
+	email: null,
+	deviceId: null,
+	restaurantId: null,
+
+	// Someone else's sign-in must not open the last person's restaurant before the server has agreed.
+	begin: (session) =>
+		set((last) => ({
+			...session,
+			restaurantId: last.email === session.email ? last.restaurantId : null,
+		})),
+	enter: (restaurantId) => set({ restaurantId }),
+	expire: () => set({ token: null }),
+	end: () => set({ token: null, email: null, restaurantId: null }),
+}));
