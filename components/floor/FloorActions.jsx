@@ -1,0 +1,23 @@
+import { useOpenEditor } from "../../hooks/useOpenEditor.js";
+import { useIsManager } from "../../hooks/useRestaurant.js";
+import { setPreferences, usePreferencesStore } from "../../stores/usePreferencesStore.js";
+import ToolButton from "../ui/ToolButton.jsx";
+
+export default function FloorActions({ roomId }) {
+	const showSections = usePreferencesStore((preferences) => preferences.showSections);
+	const isManager = useIsManager();
+	const openEditor = useOpenEditor();
+	return (
+		<>
+			<ToolButton
+				icon="color-palette-outline"
+				label="Sections"
+				on={showSections}
+				onPress={() => setPreferences({ showSections: !showSections })}
+			/>
+			{isManager && (
+				<ToolButton icon="pencil" label="Edit map" onPress={() => openEditor(roomId)} />
+			)}
+		</>
+	);
+}

@@ -1,0 +1,46 @@
+import { boxAround } from "@porchlight/domain/floor/geometry.js";
+import { tablesInRoom } from "@porchlight/domain/tables.js";
+import { useEffect, useEffectEvent } from "react";
+import { StyleSheet } from "react-native";
+import { useCamera } from "../../hooks/useCamera.js";
+import { useRestaurant } from "../../hooks/useRestaurant.js";
+import IconButton from "../ui/IconButton.jsx";
+import Stack from "../ui/Stack.jsx";
+import Canvas from "./Canvas.jsx";
+import NoTables from "./NoTables.jsx";
+
+/** A room for use during service. It stays fitted to its tables until the host moves it. */
+export default function FloorMap({ room, drawTable, onTapTable }) {
+	const tables = useRestaurant((snapshot) => tablesInRoom(snapshot, room.id));
+	const view = useCamera();
+	const extent = JSON.stringify(boxAround(tables));
+	const refit = useEffectEvent(() => view.moved || view.fit(tables));
+
+	useEffect(() => {
+		refit();
+	}, [extent, view.size]);
+
+	if (tables.length === 0) return <NoTables room={room} />;
+	return (
+		<Stack grow>
+			<Canvas
+				label={`Map of ${room.name}`}
+				view={view}
+				tables={tables}
+				onTap={(table) => table && onTapTable(table)}
+			>
+				{tables.map(drawTable)}
+			</Canvas>
+			{view.moved && (
+				<IconButton
+					icon="scan"
+					label="Fit the map"
+					onPress={() => view.fit(tables)}
+					style={styles.fit}
+				/>
+			)}
+		</Stack>
+	);
+}
+
+const styles = StyleSheet.create({ fit: { position: "absolute", top: 8, right: 8 } });

@@ -1,0 +1,69 @@
+import { tablesInRoom } from "@porchlight/domain/tables.js";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { ScrollView } from "react-native";
+import { useRestaurant } from "../../hooks/useRestaurant.js";
+import { themedStyles } from "../../hooks/useTheme.js";
+import Stack from "../ui/Stack.jsx";
+import Text from "../ui/Text.jsx";
+import Touchable from "../ui/Touchable.jsx";
+
+/** `describe(tables)` gives the line under each room's name, and `actions` stand at the bar's end. */
+export default function RoomTabBar({
+	navigation,
+	state,
+	rooms,
+	current,
+	onChange,
+	describe,
+	actions,
+}) {
+	const styles = useStyles();
+	const tables = useRestaurant((view) => view.tables);
+	// Navigating from a tab that is not showing would bring that tab forward.
+	const shouldFollow = useIsFocused() && state.routes[state.index].name !== current.id;
+
+	useEffect(() => {
+		if (shouldFollow) navigation.navigate(current.id);
+	}, [shouldFollow, navigation, current.id]);
+
+	return (
+		<Stack row style={styles.bar}>
+			<ScrollView horizontal showsHorizontalScrollIndicator={false}>
+				<Stack row gap="none" role="tablist" aria-label="Rooms">
+					{rooms.map((room) => (
+						<Touchable
+							key={room.id}
+							role="tab"
+							aria-selected={room === current}
+							onPress={() => onChange(room.id)}
+							style={[styles.tab, room === current && styles.selected]}
+						>
+							<Text variant="strong" tone={room === current ? "plain" : "muted"} numberOfLines={1}>
+								{room.name}
+							</Text>
+							<Text variant="caption" tone={room === current ? "amber" : "muted"} numberOfLines={1}>
+								{describe(tablesInRoom({ tables }, room.id))}
+							</Text>
+						</Touchable>
+					))}
+				</Stack>
+			</ScrollView>
+			{actions}
+		</Stack>
+	);
+}
+
+const useStyles = themedStyles(({ color, brand, space }) => ({
+	bar: { paddingRight: space.md, borderBottomWidth: 1, borderColor: color.hairline },
+	tab: {
+		minHeight: 58,
+		maxWidth: 240,
+		justifyContent: "center",
+		paddingHorizontal: space.lg,
+		paddingTop: 3,
+		borderBottomWidth: 3,
+		borderColor: "transparent",
+	},
+	selected: { borderColor: brand.amber },
+}));

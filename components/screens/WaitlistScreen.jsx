@@ -1,0 +1,66 @@
+import { View } from "react-native";
+import useLatestCallback from "use-latest-callback";
+import { useLayout } from "../../hooks/useLayout.js";
+import { useOpenEditor } from "../../hooks/useOpenEditor.js";
+import { useSync } from "../../hooks/useRestaurant.js";
+import { themedStyles } from "../../hooks/useTheme.js";
+import { enterSeatMode } from "../../stores/useSeatModeStore.js";
+import { showToast } from "../../stores/useToastStore.js";
+import LiveFloor from "../floor/LiveFloor.jsx";
+import { WHY_DRAW } from "../floor/NoTables.jsx";
+import { askToConfirm } from "../ui/ConfirmSheet.jsx";
+import PartyList from "../waitlist/PartyList.jsx";
+import StandHeader from "../waitlist/StandHeader.jsx";
+
+const WIDTH_FOR_TWO_COLUMNS = 720;
+
+export default function WaitlistScreen({ navigation }) {
+	const styles = useStyles();
+	const { isPhone, isWide, width } = useLayout();
+	const sync = useSync();
+	const openEditor = useOpenEditor();
+
+	const startSeating = useLatestCallback((party) => {
+		const { tables, role } = sync.store.getState().view;
+		const noTables = { title: "No tables yet", body: WHY_DRAW[role] };
+		if (tables.length > 0) {
+			enterSeatMode(party);
+			if (isPhone) navigation.navigate("Floor", { fromList: true });
+		} else if (role === "manager") {
+			askToConfirm({ ...noTables, confirmLabel: "Draw your floor", onConfirm: openEditor });
+		} else {
+			showToast({ ...noTables, tone: "amber" });
+		}
+	});
+
+	if (isPhone) {
+		return (
+			<>
+				{!isWide && <StandHeader />}
+				<PartyList columns={isWide ? 2 : 1} onSeat={startSeating} style={styles.fill} />
+			</>
+		);
+	}
+
+	return (
+		<View style={[styles.fill, isWide && styles.sideBySide]}>
+			<PartyList
+				columns={!isWide && width >= WIDTH_FOR_TWO_COLUMNS ? 2 : 1}
+				onSeat={startSeating}
+				style={isWide ? styles.listBeside : styles.listAbove}
+			/>
+			<View style={styles.floor}>
+				<StandHeader />
+				<LiveFloor />
+			</View>
+		</View>
+	);
+}
+
+const useStyles = themedStyles(({ color }) => ({
+	fill: { flex: 1 },
+	sideBySide: { flexDirection: "row" },
+	listBeside: { width: 410, borderRightWidth: 1, borderColor: color.hairline },
+	listAbove: { flex: 3, borderBottomWidth: 1, borderColor: color.hairline },
+	floor: { flex: 4 },
+}));

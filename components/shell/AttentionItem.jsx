@@ -1,0 +1,37 @@
+import { formatClock } from "@porchlight/domain/time.js";
+import { useProfile, useSync, useSyncState } from "../../hooks/useRestaurant.js";
+import { useRetry } from "../../hooks/useSyncStatus.js";
+import { openSheet } from "../../stores/useSheetStore.js";
+import UpgradeSheet from "../settings/UpgradeSheet.jsx";
+import Button from "../ui/Button.jsx";
+import Card from "../ui/Card.jsx";
+import Fact from "../ui/Fact.jsx";
+import Notice from "../ui/Notice.jsx";
+import Stack from "../ui/Stack.jsx";
+
+export default function AttentionItem({ entry: { id, summary, at, refusal, notice } }) {
+	const sync = useSync();
+	const retry = useRetry();
+	const restaurant = useProfile();
+	const held = useSyncState(({ entries }) => entries.filter((other) => other.heldBy === id));
+	return (
+		<Card
+			title={summary}
+			subtitle={`${refusal ? "Not saved" : "Saved"} · ${formatClock(at, restaurant)}`}
+		>
+			<Notice tone={refusal ? "red" : "amber"} message={refusal?.message ?? notice} />
+			{held.map((other) => (
+				<Fact key={other.id} icon="return-down-forward">
+					Then: {other.summary}
+				</Fact>
+			))}
+			<Stack row>
+				<Button grow label="Dismiss" onPress={() => sync.dismiss(id)} />
+				{refusal?.code === "monthly_limit" && (
+					<Button grow label="Upgrade" onPress={() => openSheet(<UpgradeSheet />)} />
+				)}
+				{refusal && <Button grow tone="amber" label="Retry" onPress={() => retry(id)} />}
+			</Stack>
+		</Card>
+	);
+}

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from "react-native";
+import EditorTable from "../editor/EditorTable.jsx";
+
+const TABLES = [
+	{ label: "T1", shape: "round", seats: 4, x: 20, y: 20, w: 84, h: 84, rotation: 45 },
+	{ label: "T2", shape: "rect", seats: 6, x: 130, y: 70, w: 140, h: 84, rotation: -15 },
+	{ label: "T3", shape: "rect", seats: 2, x: 26, y: 136, w: 68, h: 68, rotation: 90 },
+];
+
+export default function MapPicture() {
+	return (
+		<View style={styles.room}>
+			{TABLES.map((table) => (
+				<EditorTable key={table.label} table={table} selected={table.label === "T2"} />
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ room: { width: 296, height: 216, alignSelf: "center" } });

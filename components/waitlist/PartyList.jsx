@@ -1,0 +1,97 @@
+import { ascending } from "@porchlight/domain/lists.js";
+import { isUnread } from "@porchlight/domain/messages.js";
+import { isOpen, matchesSearch, partiesOnList } from "@porchlight/domain/parties.js";
+import { useState } from "react";
+import { FlatList, View } from "react-native";
+import { useRestaurant } from "../../hooks/useRestaurant.js";
+import { themedStyles } from "../../hooks/useTheme.js";
+import { openSheet } from "../../stores/useSheetStore.js";
+import Badge from "../ui/Badge.jsx";
+import Button from "../ui/Button.jsx";
+import Pills from "../ui/Pills.jsx";
+import SearchBox from "../ui/SearchBox.jsx";
+import Stack from "../ui/Stack.jsx";
+import NoParties from "./NoParties.jsx";
+import PartyCard from "./PartyCard.jsx";
+import PartySheet from "./PartySheet.jsx";
+
+export default function PartyList({ columns = 1, onSeat, style }) {
+	const styles = useStyles();
+	const [list, setList] = useState("waiting");
+	const [search, setSearch] = useState("");
+	const [parties, messages] = useRestaurant((view) => [view.parties, view.messages]);
+	const waiting = partiesOnList({ parties, messages });
+	const done = parties
+		.filter((party) => !isOpen(party))
+		.sort(ascending((party) => party.closedAt))
+		.reverse();
+	const unreadInDone = messages.filter(
+		(message) => isUnread(message) && !waiting.some(({ id }) => id === message.partyId),
+	);
+	const shown = (list === "waiting" ? waiting : done).filter(
+		(party) => !search || matchesSearch(party, search),
+	);
+
+	function showWholeList() {
+		setList("waiting");
+		setSearch("");
+	}
+
+	return (
+		<Stack gap="none" style={style}>
+			<Stack row gap="xs" style={styles.tools}>
+				<View>
+					<Pills
+						label="List"
+						value={list}
+						onChange={setList}
+						options={[
+							{ value: "waiting", label: `Waiting ${parties.length - done.length}` },
+							{ value: "done", label: "Done" },
+						]}
+					/>
+					<Badge count={unreadInDone.length} />
+				</View>
+				<SearchBox
+					label="Find by name or phone"
+					placeholder="Find"
+					value={search}
+					onChange={setSearch}
+					style={styles.search}
+				/>
+			</Stack>
+			<FlatList
+				key={`${columns} ${list}`}
+				data={shown}
+				numColumns={columns}
+				renderItem={({ item }) => <PartyCard party={item} columns={columns} onSeat={onSeat} />}
+				ListEmptyComponent={<NoParties list={list} search={search} />}
+				initialNumToRender={6}
+				maxToRenderPerBatch={4}
+				windowSize={5}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.cards}
+			/>
+			<View style={styles.footer}>
+				<Button
+					main
+					icon="add"
+					label="Add party"
+					onPress={() => openSheet(<PartySheet onAdded={showWholeList} />)}
+				/>
+			</View>
+		</Stack>
+	);
+}
+
+const useStyles = themedStyles(({ color, space }) => ({
+	tools: { minHeight: 62, paddingHorizontal: space.md },
+	search: { flex: 1 },
+	cards: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.xs },
+	footer: {
+		paddingHorizontal: space.md,
+		paddingVertical: space.sm,
+		borderTopWidth: 1,
+		borderColor: color.hairline,
+	},
+}));
