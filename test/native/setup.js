@@ -1,0 +1,18 @@
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+	require("@react-native-community/netinfo/jest/netinfo-mock.js"),
+);
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
+jest.mock("expo-localization", () => ({
+	getCalendars: () => [{ timeZone: "Europe/Dublin" }],
+	getLocales: () => [{ regionCode: "US" }],
+}));
+jest.mock("../../services/sync/socket.js", () => ({ listenForChanges: () => () => {} }));
