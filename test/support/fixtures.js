@@ -2,6 +2,7 @@ import { test as base } from "@playwright/test";
 import { createScratchDatabase, emptyDatabase } from "./databases.js";
 import { startTestServer } from "./servers.js";
 import { clientFor, openRestaurant } from "./staff.js";
+import { startTablet } from "./tablet.js";
 
 export { expect } from "@playwright/test";
 
@@ -33,6 +34,11 @@ export const test = base.extend({
 
 	server: async ({ databaseUrl, untilEnd }, provide) =>
 		provide(await untilEnd(startTestServer(databaseUrl))),
+	newTablet: ({ server, manager, untilEnd }, provide) =>
+		provide(async (options) =>
+			untilEnd(startTablet(server, await manager.hire("manager"), options)),
+		),
+	tablet: async ({ newTablet }, provide) => provide(await newTablet()),
 	visitor: ({ server }, provide) => provide(clientFor(server.url)),
 	manager: async ({ server }, provide) => provide(await openRestaurant(server)),
 });

@@ -6,10 +6,11 @@ export async function startWire(targetUrl) {
 	const { hostname, port } = new URL(targetUrl);
 	const sockets = new Set();
 	let isCut = false;
+	let bytes = 0;
 
 	const relay = createServer((near) => {
 		if (isCut) return near.destroy();
-		const far = connect(port || 3306, hostname);
+		const far = connect(port || 3306, hostname).on("data", (chunk) => (bytes += chunk.length));
 		for (const [from, to] of [
 			[near, far],
 			[far, near],
@@ -30,6 +31,7 @@ export async function startWire(targetUrl) {
 	return {
 		url: url.href.replace(/\/$/, ""),
 		cut,
+		bytesReceived: () => bytes,
 		mend: () => (isCut = false),
 		stop: () => cut(relay.close()),
 	};
