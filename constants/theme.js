@@ -116,9 +116,10 @@ function blend(hex, base, share) {
 
 function buildTheme(scheme, textScale) {
 	const { inks, serverInks, tintStrength, ...color } = PALETTES[scheme];
-	// A tone is an ink for text and borders, with the tint that it can be read on.
+	// A tone is an ink for text, a hue for solid shapes, and the tint that the ink can be read on.
 	const toneOf = (ink, hue = ink) => ({
 		ink,
+		hue,
 		tint: blend(hue, color.card, tintStrength),
 		edge: blend(hue, color.card, 0.45),
 	});
@@ -142,6 +143,7 @@ function buildTheme(scheme, textScale) {
 		ink: { ...inks, plain: color.text, muted: color.muted, onAmber: BRAND.onAmber },
 		tone,
 		tinted: mapValues(tone, ({ tint, edge }) => ({ backgroundColor: tint, borderColor: edge })),
+		faded: { ink: color.muted, tint: color.page, edge: blend(color.muted, color.page, 0.16) },
 		heat: [
 			{ fill: color.raised, ink: "muted" },
 			...[0.12, 0.26, 0.42, 0.78, 1].map((share) => ({
@@ -152,7 +154,7 @@ function buildTheme(scheme, textScale) {
 		serverTone: (server) => serverTones[server.colorIndex % serverTones.length],
 		type: mapValues(TYPE, ([size, fontFamily]) => ({
 			fontFamily,
-			fontVariant: fontFamily === font.regular ? undefined : ["tabular-nums"],
+
 			fontSize: Math.round(size * textScale),
 			lineHeight: Math.round(size * textScale * 1.35),
 		})),

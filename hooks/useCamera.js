@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from "react";
 import { useSharedValue } from "react-native-reanimated";
 
 /** Which part of a room a canvas shows. `size` is null until the canvas has been laid out. */
-export function useCamera() {
+export function useCamera(headroom) {
 	const camera = useSharedValue({ x: 0, y: 0, scale: 0 });
 	const viewport = useSharedValue({ width: 0, height: 0 });
 	const [size, setSize] = useState(null);
@@ -20,7 +20,7 @@ export function useCamera() {
 				setSize({ width, height });
 			},
 			fit(tables) {
-				if (size) camera.set(fitting(tables, size));
+				if (size) camera.set(fitting(tables, size, headroom));
 				setMoved(false);
 			},
 			zoomBy(factor, point = { x: size.width / 2, y: size.height / 2 }) {
@@ -29,7 +29,7 @@ export function useCamera() {
 			},
 			boxInView: () => boxInView(camera.get(), size),
 		}),
-		[camera, viewport, size],
+		[camera, viewport, size, headroom],
 	);
 
 	return { camera, viewport, size, moved, onViewMoved, ...controls };

@@ -7,7 +7,7 @@ import { unlessRefused } from "./useAct.js";
 import { useSync } from "./useRestaurant.js";
 
 function historyFor(sync) {
-	const allTables = () => sync.store.getState().view.tables;
+	const allTables = () => sync.view().tables;
 	const apply = (step) => sync.dispatch("arrangeTables", toBatch(step));
 
 	/** One queued write and one undo step. Throws the Refusal if a rule has one. */

@@ -7,7 +7,7 @@ export function useOpenEditor() {
 	const navigation = useNavigation();
 	const sync = useSync();
 	return function openEditor(roomId) {
-		if (sync.store.getState().view.rooms.length === 0)
+		if (sync.view().rooms.length === 0)
 			sync.dispatch("addRoom", { id: newId(), name: "Dining room" });
 		resetEditor(roomId);
 		navigation.navigate("Editor");

@@ -8,7 +8,7 @@ import { createSync } from "../services/sync/createSync.js";
 import { clearRestaurantData } from "../services/sync/deviceStorage.js";
 import { useSessionStore } from "../stores/useSessionStore.js";
 import { closeSheet } from "../stores/useSheetStore.js";
-import { showToast } from "../stores/useToastStore.js";
+import { hideRestaurantToasts, showToast } from "../stores/useToastStore.js";
 import { useServices } from "./useServices.js";
 
 const TICK_MS = 1000;
@@ -27,7 +27,11 @@ export function useOpenRestaurant(restaurantId, tell) {
 			await sync.close();
 			await clearRestaurantData(AsyncStorage, restaurantId);
 			useSessionStore.getState().enter(null);
-			showToast({ tone: "amber", title: "You're no longer on that restaurant's staff." });
+			showToast({
+				slot: "account",
+				tone: "amber",
+				title: "You're no longer on that restaurant's staff.",
+			});
 		}
 
 		const sync = createSync({
@@ -51,6 +55,7 @@ export function useOpenRestaurant(restaurantId, tell) {
 			foreground.remove();
 			stopWatchingNetwork();
 			closeSheet();
+			hideRestaurantToasts();
 			sync.close();
 		};
 	}, [restaurantId, api, queryClient, tell]);

@@ -14,17 +14,16 @@ import { useSync } from "./useRestaurant.js";
 export function useTableActions(roomId, view) {
 	const sync = useSync();
 	const history = useEditorHistory();
-	const snapshot = () => sync.store.getState().view;
 	const editor = useEditorStore.getState;
-	const roomTables = () => tablesInRoom(snapshot(), roomId);
+	const roomTables = () => tablesInRoom(sync.view(), roomId);
 	const selection = () => roomTables().filter((table) => editor().selectedIds.includes(table.id));
 	const save = (written, removed) => unlessRefused(() => history.save(written, removed));
 	const rearrange = (change) => selection().length > 0 && save(change(selection()));
-	const suggestLabel = () => nextLabel(snapshot(), roomId, selection().at(-1));
+	const suggestLabel = () => nextLabel(sync.view(), roomId, selection().at(-1));
 
 	/** Adds tables under the first free labels from theirs on, selected and in view. */
 	function addTables(drafts) {
-		const freeLabel = labelDispenser(snapshot().tables);
+		const freeLabel = labelDispenser(sync.view().tables);
 		const tables = drafts.map((draft) => ({
 			...draft,
 			id: newId(),
@@ -56,7 +55,7 @@ export function useTableActions(roomId, view) {
 	}
 
 	function moveToRoom(otherId) {
-		const placed = placeInFreeSpot(selection(), tablesInRoom(snapshot(), otherId), {
+		const placed = placeInFreeSpot(selection(), tablesInRoom(sync.view(), otherId), {
 			...view.boxInView(),
 			x: 0,
 			y: 0,

@@ -20,3 +20,9 @@ export const showError = (error) => showToast({ tone: "red", title: error.messag
 
 export const hideToast = (id) =>
 	useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+
+/** For when a restaurant closes: its toasts name its guests, and their buttons act on its data. */
+export const hideRestaurantToasts = () =>
+	useToastStore.setState(({ toasts }) => ({
+		toasts: toasts.filter(({ slot }) => slot === "account"),
+	}));

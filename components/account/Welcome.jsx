@@ -39,5 +39,5 @@ export default function Welcome({ title, subtitle, maxWidth = 460, children }) {
 
 const styles = StyleSheet.create({
 	glow: { position: "absolute" },
-	heading: { alignItems: "center" },
+	heading: { alignItems: "center", marginBottom: 8 },
 });

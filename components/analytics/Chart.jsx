@@ -50,7 +50,7 @@ export default function Chart({ rows, series, format, empty }) {
 					<BarChart
 						data={rows}
 						xKey="label"
-						series={series.map(({ tone, ...line }) => ({ ...line, color: theme.ink[tone] }))}
+						series={series.map(({ tone, ...line }) => ({ ...line, color: theme.tone[tone].hue }))}
 						width={width}
 						height={HEIGHT}
 						theme={chartTheme(theme)}

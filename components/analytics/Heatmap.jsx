@@ -42,7 +42,7 @@ export default function Heatmap({ counts, weekdays, hours }) {
 }
 
 const useStyles = themedStyles(({ radius, textScale }) => ({
-	grid: { gap: 3 },
+	grid: { rowGap: 3, columnGap: 3 },
 	hour: { width: 42 * textScale },
 	cell: {
 		flex: 1,

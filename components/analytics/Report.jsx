@@ -83,7 +83,7 @@ function Report({ report }) {
 				)}
 				<Card
 					title="Guests by server"
-					subtitle="With those who were seated without a wait"
+					subtitle="Including guests seated without a wait"
 					style={styles.card}
 				>
 					<GuestsByServer servers={byServer} />

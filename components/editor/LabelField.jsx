@@ -14,7 +14,7 @@ export default function LabelField({ table }) {
 	const [error, setError] = useState();
 
 	function saveTyped() {
-		const latest = findById(sync.store.getState().view.tables, table.id);
+		const latest = findById(sync.view().tables, table.id);
 		if (latest && typed !== null) history.save([{ ...latest, label: tidyLine(typed) }]);
 	}
 

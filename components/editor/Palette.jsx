@@ -24,7 +24,14 @@ function Palette({ onAdd, onAddRow }) {
 					/>
 				))}
 			</ScrollView>
-			<Button tone="amber" label="Add row" onPress={onAddRow} />
+			<Button
+				tone="amber"
+				icon="add"
+				label="Row"
+				aria-label="Add row"
+				onPress={onAddRow}
+				style={styles.row}
+			/>
 		</Stack>
 	);
 }
@@ -38,5 +45,6 @@ const useStyles = themedStyles(({ color, space }) => ({
 		borderColor: color.hairline,
 		backgroundColor: color.card,
 	},
+	row: { gap: 0, paddingHorizontal: space.sm },
 	presets: { flexGrow: 1, justifyContent: "space-around", padding: space.xs },
 }));

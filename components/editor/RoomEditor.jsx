@@ -15,12 +15,14 @@ import Palette from "./Palette.jsx";
 import RowSheet from "./RowSheet.jsx";
 import { useEditorShortcuts } from "./useEditorShortcuts.js";
 
+const ROOM_FOR_HANDLES = 52;
+
 export default function RoomEditor({ room }) {
 	const styles = useStyles();
 	const { isWide } = useLayout();
 	const tables = useRestaurant((snapshot) => tablesInRoom(snapshot, room.id));
 	const overlapping = useMemo(() => overlappingIds(tables), [tables]);
-	const view = useCamera();
+	const view = useCamera(ROOM_FOR_HANDLES);
 	const actions = useTableActions(room.id, view);
 	const add = useLatestCallback(actions.add);
 	const addRow = useLatestCallback(() =>

@@ -38,7 +38,7 @@ export function useRoomActions() {
 	}
 
 	function deleteRoom(room) {
-		const tables = tablesInRoom(sync.store.getState().view, room.id);
+		const tables = tablesInRoom(sync.view(), room.id);
 		const reason = reasonToKeep(tables);
 		if (reason)
 			return showToast({ tone: "red", title: `${room.name} can't be deleted yet`, body: reason });
@@ -51,8 +51,11 @@ export function useRoomActions() {
 		});
 	}
 
-	const moveRoom = (room, places) =>
+	function moveRoom(room, places) {
+		// It may be showing only because it is the first.
+		useEditorStore.getState().showRoom(room.id);
 		act("editRoom", { roomId: room.id, order: room.order + places });
+	}
 
 	return { addRoom, renameRoom, deleteRoom, moveRoom };
 }

@@ -47,6 +47,7 @@ export default function LiveFloor({ onSeated }) {
 			server={showSections || table === suggestion ? sections.get(table.id) : undefined}
 			suggested={table === suggestion}
 			emphasis={party && (fits(table, party.size) ? "forward" : "dimmed")}
+			forwardBecause="fits the party"
 			onActivate={tapTable}
 		/>
 	);

@@ -7,8 +7,11 @@ import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import TableShape from "./TableShape.jsx";
 
-/** A table in its state's colour. A `server` tints it for that section, and `suggested` stars it. */
-function LiveTable({ table, partyName, server, suggested, ...shape }) {
+/**
+ * A table in its state's colour. A `server` tints it for that section, and `suggested` stars it.
+ * `forwardBecause` tells a screen reader why it stands out.
+ */
+function LiveTable({ table, partyName, server, suggested, forwardBecause, ...shape }) {
 	const theme = useTheme();
 	const timer = useRestaurant(
 		(_view, now) => isOccupied(table) && formatMinutes(elapsedMinutes(table.seatedAt, now)),
@@ -24,6 +27,7 @@ function LiveTable({ table, partyName, server, suggested, ...shape }) {
 		seats,
 		partyName,
 		server?.name,
+		shape.emphasis === "forward" && forwardBecause,
 		suggested && "next up",
 	];
 	return (

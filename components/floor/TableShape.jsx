@@ -2,6 +2,7 @@ import { chairsAround } from "@porchlight/domain/floor/chairs.js";
 import { CHAIR } from "@porchlight/domain/floor/measures.js";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTheme } from "../../hooks/useTheme.js";
 import TableWords from "./TableWords.jsx";
 
 const CORNER_RADIUS = 14;
@@ -28,17 +29,9 @@ const chairStyle = ({ x, y, rotation, width }, { w, h }, backgroundColor) => ({
  * The one drawing of a table, in floor units. `tone` colours its border and words, and `fill` the
  * rest. `taken` chairs are drawn solid. `emphasis` is "forward" or "dimmed".
  */
-function TableShape({
-	table,
-	tone,
-	fill = tone,
-	taken = 0,
-	emphasis,
-	name,
-	pressed,
-	onActivate,
-	...words
-}) {
+function TableShape({ table, taken = 0, emphasis, name, pressed, onActivate, ...look }) {
+	const { faded } = useTheme();
+	const { tone, fill = tone } = emphasis === "dimmed" ? { tone: faded } : look;
 	const { x, y, w, h, rotation, shape } = table;
 	const borderRadius = shape === "round" ? Math.min(w, h) / 2 : CORNER_RADIUS;
 	return (
@@ -48,7 +41,7 @@ function TableShape({
 			{...(onActivate && activating(onActivate, table))}
 			style={[
 				styles.table,
-				emphasis === "dimmed" && styles.dimmed,
+
 				{ left: x, top: y, width: w, height: h, transform: [{ rotate: `${rotation}deg` }] },
 			]}
 		>
@@ -62,10 +55,16 @@ function TableShape({
 				style={[
 					styles.top,
 					emphasis === "forward" && styles.forward,
-					{ borderRadius, borderColor: tone.ink, backgroundColor: fill.tint },
+					{
+						borderRadius,
+						borderColor: tone === faded ? tone.edge : tone.ink,
+						backgroundColor: fill.tint,
+					},
 				]}
 			/>
-			{Boolean(table.label) && <TableWords table={table} tone={tone} fill={fill} {...words} />}
+			{Boolean(table.label) && (
+				<TableWords {...look} table={table} tone={tone} fill={fill} faint={tone === faded} />
+			)}
 		</View>
 	);
 }
@@ -77,5 +76,4 @@ const styles = StyleSheet.create({
 	top: { ...StyleSheet.absoluteFill, borderWidth: 2 },
 	chair: { position: "absolute", height: CHAIR.depth, borderRadius: CHAIR.depth / 2 },
 	forward: { borderWidth: 5 },
-	dimmed: { opacity: 0.3 },
 });

@@ -23,12 +23,10 @@ export function usePointerExtras(zoomBy) {
 		}
 
 		canvas.addEventListener("wheel", zoom, options);
-		// The click that a browser sends after a tap would land on the sheet that the tap has opened.
-		canvas.addEventListener(
-			"touchend",
-			(event) => event.cancelable && event.preventDefault(),
-			options,
-		);
+		// Left to the browser, a tap would also click the sheet that it opens, and a flick would swallow the next tap.
+		for (const type of ["touchmove", "touchend"]) {
+			canvas.addEventListener(type, (event) => event.cancelable && event.preventDefault(), options);
+		}
 		// Focusing a table that is out of view scrolls its box, which would put touches out of step.
 		canvas.addEventListener("scroll", ({ target }) => target.scrollTo(0, 0), {
 			...options,

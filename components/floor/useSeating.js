@@ -26,7 +26,7 @@ export function useSeating() {
 	const undoBy = (name, args) => ({ label: "Undo", onPress: () => act(name, args) });
 
 	function seatParty(party, table, onSeated) {
-		const { view } = sync.store.getState();
+		const view = sync.view();
 		const partyId = party.id;
 		const from = tableHolding(view, partyId);
 		const [name, verb, undo] = isSeated(party)
@@ -48,7 +48,7 @@ export function useSeating() {
 		const tableId = table.id;
 		const seatedAt = shiftTime(sync.now(), -minutesAgo * MINUTE);
 		closeSheet();
-		despite(seatingWarnings(sync.store.getState().view, table, guestCount), (override) => {
+		despite(seatingWarnings(sync.view(), table, guestCount), (override) => {
 			const id = act("setTableState", { tableId, state: "seated", guestCount, seatedAt, override });
 			const action = undoBy("setTableState", { tableId, state: "open", undoes: id });
 			if (id)

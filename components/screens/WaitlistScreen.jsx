@@ -21,7 +21,7 @@ export default function WaitlistScreen({ navigation }) {
 	const openEditor = useOpenEditor();
 
 	const startSeating = useLatestCallback((party) => {
-		const { tables, role } = sync.store.getState().view;
+		const { tables, role } = sync.view();
 		const noTables = { title: "No tables yet", body: WHY_DRAW[role] };
 		if (tables.length > 0) {
 			enterSeatMode(party);
@@ -49,7 +49,7 @@ export default function WaitlistScreen({ navigation }) {
 				onSeat={startSeating}
 				style={isWide ? styles.listBeside : styles.listAbove}
 			/>
-			<View style={styles.floor}>
+			<View style={styles.fill}>
 				<StandHeader />
 				<LiveFloor />
 			</View>
@@ -61,6 +61,5 @@ const useStyles = themedStyles(({ color }) => ({
 	fill: { flex: 1 },
 	sideBySide: { flexDirection: "row" },
 	listBeside: { width: 410, borderRightWidth: 1, borderColor: color.hairline },
-	listAbove: { flex: 3, borderBottomWidth: 1, borderColor: color.hairline },
-	floor: { flex: 4 },
+	listAbove: { flex: 1, borderBottomWidth: 1, borderColor: color.hairline },
 }));

@@ -41,6 +41,7 @@ export default function SectionMap({ shift, onAssign, style }) {
 			table={table}
 			server={sections.get(table.id)}
 			emphasis={shift?.tableIds.includes(table.id) ? "forward" : undefined}
+			forwardBecause="in this section"
 			onActivate={tapTable}
 		/>
 	);

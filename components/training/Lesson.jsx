@@ -4,11 +4,11 @@ import { themedStyles } from "../../hooks/useTheme.js";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 
-export default function Lesson({ title, body, Picture, isCurrent }) {
+export default function Lesson({ title, body, Picture }) {
 	const styles = useStyles();
 	const { isWide } = useLayout();
 	return (
-		<ScrollView aria-hidden={!isCurrent} style={styles.page} contentContainerStyle={styles.content}>
+		<ScrollView style={styles.page} contentContainerStyle={styles.content}>
 			<View style={[styles.card, isWide && styles.wideCard]}>
 				<View aria-hidden style={[styles.stage, isWide && styles.half]}>
 					<Stack style={styles.picture}>

@@ -1,3 +1,4 @@
+import { clamp } from "@porchlight/domain/floor/geometry.js";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
@@ -15,10 +16,8 @@ export default function LessonCarousel({ onFinish }) {
 	const [current, setCurrent] = useState(0);
 	const isLast = current === LESSONS.length - 1;
 
-	function turnTo(index) {
-		setCurrent(index);
-		carousel.current.scrollTo({ index, animated: true });
-	}
+	const turnTo = (index) => carousel.current.scrollTo({ index });
+	const follow = (progress) => setCurrent(clamp(Math.round(progress), 0, LESSONS.length - 1));
 
 	return (
 		<>
@@ -41,9 +40,9 @@ export default function LessonCarousel({ onFinish }) {
 				snapMode="nearest"
 				snapMomentum={0.1}
 				animation={{ type: "timing", duration: 250 }}
-				onSnapToItem={setCurrent}
+				onProgressChange={follow}
 				onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
-				renderItem={({ item, index }) => <Lesson {...item} isCurrent={index === current} />}
+				renderItem={({ item }) => <Lesson {...item} />}
 				style={styles.carousel}
 			/>
 			<Stack row style={[styles.bar, styles.controls]}>

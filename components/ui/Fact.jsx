@@ -3,11 +3,16 @@ import Icon from "./Icon.jsx";
 import Stack from "./Stack.jsx";
 import Text from "./Text.jsx";
 
-export default function Fact({ icon, tone = "muted", lines, children }) {
+export default function Fact({ icon, tone = "muted", lines, tabular, children }) {
 	return (
 		<Stack row gap="xs" style={styles.fact}>
 			<Icon name={icon} size={14} tone={tone} />
-			<Text variant={tone === "muted" ? "caption" : "label"} tone={tone} numberOfLines={lines}>
+			<Text
+				variant={tone === "muted" ? "caption" : "label"}
+				tone={tone}
+				numberOfLines={lines}
+				tabular={tabular}
+			>
 				{children}
 			</Text>
 		</Stack>

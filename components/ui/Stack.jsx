@@ -14,7 +14,7 @@ export default function Stack({ row, wrap, grow, gap = "sm", style, ...props }) 
 }
 
 const useStyles = themedStyles(({ space }) => ({
-	...mapValues({ ...space, none: 0 }, (gap) => ({ gap })),
+	...mapValues({ ...space, none: 0 }, (gap) => ({ rowGap: gap, columnGap: gap })),
 	row: { flexDirection: "row", alignItems: "center" },
 	wrap: { flexWrap: "wrap" },
 	grow: { flex: 1 },

@@ -8,6 +8,7 @@ export default function Text({
 	tone = "plain",
 	centered,
 	grow,
+	tabular,
 	style,
 	...props
 }) {
@@ -20,6 +21,7 @@ export default function Text({
 				styles[tone],
 				centered && styles.centered,
 				grow && styles.grow,
+				tabular && styles.tabular,
 				style,
 			]}
 			{...props}
@@ -32,4 +34,5 @@ const useStyles = themedStyles(({ type, ink }) => ({
 	...mapValues(ink, (color) => ({ color })),
 	centered: { textAlign: "center" },
 	grow: { flex: 1 },
+	tabular: { fontVariant: ["tabular-nums"] },
 }));

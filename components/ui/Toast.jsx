@@ -61,6 +61,7 @@ const useStyles = themedStyles(({ color, space, radius }) => ({
 		borderWidth: 1,
 		borderRadius: radius.lg,
 		backgroundColor: color.raised,
+		boxShadow: `0 4px 16px ${color.shadow}`,
 		pointerEvents: "auto",
 	},
 	countdown: {

@@ -82,4 +82,7 @@ export default function PartyButtons({ party, unread, textFailed, onSeat }) {
 	);
 }
 
-const styles = StyleSheet.create({ buttons: { gap: 6 }, wide: { flex: 1, paddingHorizontal: 2 } });
+const styles = StyleSheet.create({
+	buttons: { columnGap: 6 },
+	wide: { flex: 1, paddingHorizontal: 2 },
+});

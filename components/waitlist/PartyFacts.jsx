@@ -19,7 +19,7 @@ export default function PartyFacts({ party, textFailed }) {
 	}));
 	return (
 		<Stack row wrap style={styles.facts}>
-			<Fact icon={late ? "alarm" : "time-outline"} tone={late ? "red" : "plain"}>
+			<Fact tabular icon={late ? "alarm" : "time-outline"} tone={late ? "red" : "plain"}>
 				{waited}
 				{late && ", past quote"}
 			</Fact>

@@ -31,7 +31,7 @@ export default function StandHeader({ onSeatModeEnd }) {
 		<Stack row gap={isPhone ? "lg" : "xxl"} style={styles.header}>
 			<Stack grow gap="xs">
 				<Stack row wrap style={styles.figures}>
-					<Text variant="heading" tone={seatedTone}>
+					<Text tabular variant="heading" tone={seatedTone}>
 						{seated}/{capacity} seated
 					</Text>
 					<Text variant={usageTone ? "label" : "caption"} tone={usageTone ?? "muted"}>

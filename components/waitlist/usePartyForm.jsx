@@ -17,8 +17,7 @@ export function usePartyForm(party, onAdded) {
 	const { country } = useProfile();
 	const [id] = useState(newId);
 	const [quoteFollowsSize, setQuoteFollowsSize] = useState(!party);
-	const view = () => sync.store.getState().view;
-	const quote = (size) => quoteFor(view(), size, sync.now());
+	const quote = (size) => quoteFor(sync.view(), size, sync.now());
 
 	function add(values) {
 		try {
@@ -30,7 +29,7 @@ export function usePartyForm(party, onAdded) {
 		}
 		showToast({
 			title: `${values.name} added`,
-			body: `Number ${placeInLine(view(), id)} in line · quoted ${values.quotedMin} min`,
+			body: `Number ${placeInLine(sync.view(), id)} in line · quoted ${values.quotedMin} min`,
 		});
 		onAdded?.();
 		return closeSheet();

@@ -41,9 +41,9 @@ export const ROOMS = [
 
 export const SERVERS = [
 	{ id: "ana", name: "Ana Ruiz", section: "T1 T2 T5 T8" },
-	{ id: "ben", name: "Ben Cole", section: "T3 T4 T10 T11" },
+	{ id: "ben", name: "Ben Cole", section: "T3 T4 T11" },
 	{ id: "cleo", name: "Cleo Park", section: "T6 T7 T9 T13" },
-	{ id: "dev", name: "Dev Shah", section: "T12 T14 B1 B2 B3 B4 B5 B6 B7" },
+	{ id: "dev", name: "Dev Shah", section: "T10 T12 T14 B1 B2 B3 B4 B5 B6 B7" },
 	{ id: "esme", name: "Esme Okoro", section: "P1 P2 P3 P4 P5 P6 P7 P8 P9" },
 	{ id: "finn", name: "Finn Walsh" },
 ];

@@ -47,10 +47,15 @@ export function keepRoomInView({ x, y, scale }, { width, height }) {
 	};
 }
 
-export function fitting(tables, { width, height }) {
+/** `headroom` is kept clear above and below, in screen pixels, where the height allows. */
+export function fitting(tables, { width, height }, headroom = 0) {
 	if (tables.length === 0) return { x: 0, y: 0, scale: ZOOM.emptyRoom };
 	const box = grown(boxAround(tables), AISLE * 0.75);
-	const scale = Math.min(width / box.w, height / box.h, ZOOM.largestFit);
+	const scale = Math.min(
+		width / box.w,
+		Math.max(height - headroom * 2, height * 0.7) / box.h,
+		ZOOM.largestFit,
+	);
 	return pinning(centerOf(box), { x: width / 2, y: height / 2 }, scale);
 }
 

@@ -27,7 +27,7 @@ const TIMING_MS = {
  */
 export function createSync(options) {
 	const { restaurantId, api, storage, queryClient, newId, tell } = options;
-	const { timing = TIMING_MS, deviceTime = Date.now, listen = listenForChanges } = options;
+	const { timing = TIMING_MS, deviceTime = () => Date.now(), listen = listenForChanges } = options;
 	const store = createStore(() => ({
 		view: null,
 		now: null,
@@ -156,6 +156,7 @@ export function createSync(options) {
 		now,
 		open,
 		close,
+		view: () => store.getState().view,
 		tick: () => store.setState({ now: now() }),
 		refresh: () => stopListening && copy.refresh(),
 		dismiss: queue.dismiss,
