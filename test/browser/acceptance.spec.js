@@ -150,9 +150,7 @@ test("10. Offline operation", async ({ server, manager, open, untilEnd }) => {
 	const wifi = await untilEnd(startWire(server.url));
 	const app = await open(manager, { url: wifi.url });
 	await app.text("No one waiting").waitFor();
-	await expect
-		.poll(() => app.page.evaluate(async () => (await caches.match("/"))?.ok && localStorage.length))
-		.toBe(3);
+	await expect.poll(app.canOpenOffline).toBe(true);
 	wifi.cut();
 	await app.addParty("Sam", { phone: SAM_PHONE });
 	await app.tap("Notify Sam");

@@ -3,7 +3,7 @@ import { expect, test } from "../support/browser.js";
 import { PHONE } from "../support/chromium.js";
 import { centerOf } from "../support/fingers.js";
 import { gate } from "../support/gate.js";
-import { occurredAt, SAM_PHONE } from "../support/staff.js";
+import { SAM_PHONE } from "../support/staff.js";
 import { recordVisit } from "../support/visits.js";
 
 test("the everyday jobs take few taps", async ({ manager, open }) => {

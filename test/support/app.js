@@ -24,6 +24,13 @@ export function driving(page) {
 		table,
 		goTo: (tab) => page.getByRole("tab", { name: tab }).tap(),
 
+		canOpenOffline: () =>
+			page.evaluate(
+				async () =>
+					Boolean(await caches.match("/")) &&
+					Object.keys(localStorage).some((key) => key.endsWith(":snapshot")),
+			),
+
 		async addParty(name, { size, phone } = {}) {
 			await app.tap("Add party");
 			await sheet.fill("Name", name);
