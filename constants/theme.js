@@ -10,6 +10,7 @@ const PALETTES = {
 		hairline: "#94A3B81F",
 		outline: "#94A3B859",
 		grid: "#94A3B814",
+		veil: "#0C0F17B3",
 		backdrop: "#05070CB8",
 		shadow: "#00000066",
 		tintStrength: 0.15,
@@ -44,6 +45,7 @@ const PALETTES = {
 		hairline: "#3341551F",
 		outline: "#33415559",
 		grid: "#33415514",
+		veil: "#F6F4EFB3",
 		backdrop: "#15192380",
 		shadow: "#15192326",
 		tintStrength: 0.12,
@@ -143,7 +145,7 @@ function buildTheme(scheme, textScale) {
 		ink: { ...inks, plain: color.text, muted: color.muted, onAmber: BRAND.onAmber },
 		tone,
 		tinted: mapValues(tone, ({ tint, edge }) => ({ backgroundColor: tint, borderColor: edge })),
-		faded: { ink: color.muted, tint: color.page, edge: blend(color.muted, color.page, 0.16) },
+
 		heat: [
 			{ fill: color.raised, ink: "muted" },
 			...[0.12, 0.26, 0.42, 0.78, 1].map((share) => ({

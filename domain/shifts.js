@@ -26,10 +26,12 @@ const byTurn = ascending(
 	(shift) => shift.rotationOrder,
 );
 
-export const nextUp = (snapshot, now) =>
-	snapshot.shifts
-		.filter((shift) => isActive(shift, now) && sectionOf(snapshot, shift).some(isFree))
+export function nextUp({ shifts, tables }, now) {
+	const free = new Set(tables.filter(isFree).map((table) => table.id));
+	return shifts
+		.filter((shift) => isActive(shift, now) && shift.tableIds.some((id) => free.has(id)))
 		.sort(byTurn)[0];
+}
 
 /** The next-up shift, and the smallest of its open tables that holds the party, if any does. */
 export function suggestSeating(snapshot, guests, now) {

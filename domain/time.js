@@ -11,8 +11,7 @@ export const shiftTime = (time, ms) => toIso(Date.parse(time) + ms);
 export const msBetween = (from, to) => Date.parse(to) - Date.parse(from);
 export const laterOf = (a, b) => (b && b > a ? b : a);
 
-export const elapsedMinutes = (from, to) =>
-	Math.max(0, moment(Date.parse(to)).diff(Date.parse(from), "minutes"));
+export const elapsedMinutes = (from, to) => Math.max(0, Math.floor(msBetween(from, to) / MINUTE));
 
 export const inZone = (time, timeZone) => moment.tz(Date.parse(time), timeZone);
 export const localDate = (time, timeZone) => inZone(time, timeZone).format("YYYY-MM-DD");

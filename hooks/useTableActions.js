@@ -4,19 +4,19 @@ import { labelDispenser, nextLabel } from "@porchlight/domain/floor/labels.js";
 import { layOutRow, placeCopies, placeInFreeSpot } from "@porchlight/domain/floor/placement.js";
 import { findById } from "@porchlight/domain/lists.js";
 import { tablesInRoom } from "@porchlight/domain/tables.js";
+import { useMemo } from "react";
 import { newId } from "../services/ids.js";
 import { useEditorStore } from "../stores/useEditorStore.js";
 import { unlessRefused } from "./useAct.js";
 import { useEditorHistory } from "./useEditorHistory.js";
 import { useSync } from "./useRestaurant.js";
 
-/** What the editor does to a room's tables. Each reads the latest state, so fast taps build on each other. */
-export function useTableActions(roomId, view) {
-	const sync = useSync();
-	const history = useEditorHistory();
+// Each action reads the latest state, so that fast taps build on each other.
+function tableActions(sync, history, roomId, view) {
 	const editor = useEditorStore.getState;
 	const roomTables = () => tablesInRoom(sync.view(), roomId);
-	const selection = () => roomTables().filter((table) => editor().selectedIds.includes(table.id));
+	const selection = (ids = editor().selectedIds) =>
+		roomTables().filter((table) => ids.includes(table.id));
 	const save = (written, removed) => unlessRefused(() => history.save(written, removed));
 	const rearrange = (change) => selection().length > 0 && save(change(selection()));
 	const suggestLabel = () => nextLabel(sync.view(), roomId, selection().at(-1));
@@ -73,8 +73,19 @@ export function useTableActions(roomId, view) {
 		rearrange,
 		step: ({ x, y }, distance) =>
 			rearrange((tables) => nudge(tables, { x: x * distance, y: y * distance })),
-		changeEach: (change) => save(selection().map((table) => ({ ...table, ...change(table) }))),
+		changeEach: (change, ids) =>
+			save(selection(ids).map((table) => ({ ...table, ...change(table) }))),
 		remove: () => save([], selection()) && editor().select([]),
 		selectAll: () => editor().select(roomTables().map(({ id }) => id)),
 	};
+}
+
+/** What the editor does to a room's tables. */
+export function useTableActions(roomId, { fit, boxInView }) {
+	const sync = useSync();
+	const history = useEditorHistory();
+	return useMemo(
+		() => tableActions(sync, history, roomId, { fit, boxInView }),
+		[sync, history, roomId, fit, boxInView],
+	);
 }

@@ -6,9 +6,9 @@ export const useEditorStore = create((set) => ({
 	roomId: null,
 	selectedIds: [],
 	selectingSeveral: false,
-	// What a finger holds, `{ kind, tables }`, and the table as it would be if it let go now.
+	// What a finger holds, `{ kind, tables }`, and the angle that it has turned it to.
 	grab: null,
-	preview: null,
+	angle: null,
 	// `{ originalId, copyId }`, from which Duplicate works out the offset to repeat.
 	lastDuplicate: null,
 	undoable: [],

@@ -1,19 +1,20 @@
+import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 
-const MOST_AT_ONCE = 2;
+export const TOAST_MS = 7000;
 let lastId = 0;
 
 export const useToastStore = create(() => ({ toasts: [] }));
 
 /** Takes `{ title, body?, tone?, action?: { label, onPress }, slot? }`. A toast replaces the last in its slot. */
-export function showToast({ slot = "outcome", tone = "green", ...toast }) {
+export function showToast({ slot = "outcome", tone = "green", ...words }) {
 	lastId += 1;
+	const toast = { ...words, slot, tone, id: lastId, hiddenAt: Date.now() + TOAST_MS };
 	useToastStore.setState(({ toasts }) => ({
-		toasts: [
-			...toasts.filter((other) => other.slot !== slot),
-			{ ...toast, slot, tone, id: lastId },
-		].slice(-MOST_AT_ONCE),
+		toasts: [...toasts.filter((other) => other.slot !== slot), toast],
 	}));
+	AccessibilityInfo.announceForAccessibility(toast.title);
+	setTimeout(() => hideToast(toast.id), TOAST_MS);
 }
 
 export const showError = (error) => showToast({ tone: "red", title: error.message });

@@ -7,11 +7,11 @@ import Button from "../ui/Button.jsx";
 import EmptyState from "../ui/EmptyState.jsx";
 import IconButton from "../ui/IconButton.jsx";
 import Stack from "../ui/Stack.jsx";
-import EditorTable from "./EditorTable.jsx";
+import EditorTables from "./EditorTables.jsx";
 import Guides from "./Guides.jsx";
 import Handles from "./Handles.jsx";
-import HeldTables from "./HeldTables.jsx";
 import RoomGrid from "./RoomGrid.jsx";
+import Selection from "./Selection.jsx";
 import { useEditing } from "./useEditing.js";
 
 const ZOOM_STEP = Math.SQRT2;
@@ -27,8 +27,7 @@ export default function EditorCanvas({ room, tables, overlapping, view, actions 
 	const editing = useEditing(tables, actions);
 	const selectedIds = useEditorStore((editor) => editor.selectedIds);
 	const selectingSeveral = useEditorStore((editor) => editor.selectingSeveral);
-	const isHolding = useEditorStore((editor) => editor.grab?.tables.length > 0);
-	const selected = new Set(tables.filter((table) => selectedIds.includes(table.id)));
+	const selection = tables.filter((table) => selectedIds.includes(table.id));
 
 	return (
 		<View style={styles.frame}>
@@ -40,21 +39,17 @@ export default function EditorCanvas({ room, tables, overlapping, view, actions 
 				editing={editing}
 			>
 				<RoomGrid />
-				{tables.map((table) => (
-					<EditorTable
-						key={table.id}
-						table={table}
-						selected={selected.has(table)}
-						overlapping={overlapping.has(table.id)}
-						emphasis={isHolding && selected.has(table) ? "dimmed" : undefined}
-						onActivate={tapTable}
-					/>
-				))}
-				<HeldTables pull={editing.pull} />
+				<EditorTables
+					tables={tables}
+					selectedIds={selectedIds}
+					overlapping={overlapping}
+					onActivate={tapTable}
+				/>
+				<Selection tables={selection} pull={editing.pull} />
 			</Canvas>
 			<Guides camera={view.camera} pull={editing.pull} />
-			{selected.size === 1 && !selectingSeveral && (
-				<Handles table={[...selected][0]} camera={view.camera} pull={editing.pull} />
+			{selection.length === 1 && !selectingSeveral && (
+				<Handles table={selection[0]} camera={view.camera} pull={editing.pull} />
 			)}
 			{tables.length === 0 ? (
 				<View style={StyleSheet.absoluteFill}>

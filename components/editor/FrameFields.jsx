@@ -1,16 +1,18 @@
 import { wrapAngle } from "@porchlight/domain/floor/geometry.js";
 import { GRID, ROTATION_STEP, TABLE_SIZE } from "@porchlight/domain/floor/measures.js";
 import { resizeInPlace } from "@porchlight/domain/floor/resize.js";
+import { memo } from "react";
 import Stepper from "../ui/Stepper.jsx";
 import InspectorRow from "./InspectorRow.jsx";
 
-export default function FrameFields({ table, actions }) {
-	const resize = (size) => actions.changeEach((each) => resizeInPlace(each, size));
-	const turnTo = (angle) => actions.changeEach(() => ({ rotation: wrapAngle(angle) }));
+function FrameFields({ ids, actions, ...table }) {
+	const resize = (size) => actions.changeEach((each) => resizeInPlace(each, size), ids);
+	const turnTo = (angle) => actions.changeEach(() => ({ rotation: wrapAngle(angle) }), ids);
 	return (
 		<>
 			<InspectorRow label="Width">
 				<Stepper
+					subject={ids}
 					label="Width"
 					value={table.w}
 					{...TABLE_SIZE}
@@ -20,6 +22,7 @@ export default function FrameFields({ table, actions }) {
 			</InspectorRow>
 			<InspectorRow label="Depth">
 				<Stepper
+					subject={ids}
 					label="Depth"
 					value={table.h}
 					{...TABLE_SIZE}
@@ -29,6 +32,7 @@ export default function FrameFields({ table, actions }) {
 			</InspectorRow>
 			<InspectorRow label="Angle">
 				<Stepper
+					subject={ids}
 					label="Angle"
 					value={table.rotation}
 					min={-360}
@@ -40,3 +44,5 @@ export default function FrameFields({ table, actions }) {
 		</>
 	);
 }
+
+export default memo(FrameFields);

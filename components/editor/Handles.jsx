@@ -1,17 +1,18 @@
 import { centerOf } from "@porchlight/domain/floor/geometry.js";
 import { handleLayout, RESIZE_HANDLES } from "@porchlight/domain/floor/hitTest.js";
 import { TOUCH_TARGET } from "@porchlight/domain/floor/measures.js";
+import { memo } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { themedStyles } from "../../hooks/useTheme.js";
 import Icon from "../ui/Icon.jsx";
-import GestureReadout from "./GestureReadout.jsx";
+import AngleReadout from "./AngleReadout.jsx";
 
 const DOT = 16;
 const KNOB = 30;
 
 /** Drawn in screen pixels over the canvas, so that they keep their size. The canvas does the hit test. */
-export default function Handles({ table, camera, pull }) {
+function Handles({ table, camera, pull }) {
 	const styles = useStyles();
 
 	const around = useAnimatedStyle(() => {
@@ -48,13 +49,15 @@ export default function Handles({ table, camera, pull }) {
 					<Icon name="refresh" size={18} tone="onAmber" />
 				</View>
 			</Animated.View>
-			<GestureReadout />
+			<AngleReadout />
 		</>
 	);
 }
 
+export default memo(Handles);
+
 const useStyles = themedStyles(({ brand, color, ink, radius }) => ({
-	handles: { position: "absolute", pointerEvents: "none" },
+	handles: { position: "absolute", pointerEvents: "none", willChange: "transform" },
 	outline: { flex: 1, borderWidth: 1, borderColor: ink.amber, opacity: 0.6 },
 	stem: {
 		position: "absolute",

@@ -16,7 +16,12 @@ export default function Inspector({ room, tables, overlapping, actions }) {
 			contentContainerStyle={styles.content}
 		>
 			{selection.length > 0 ? (
-				<SelectionPanel selection={selection} overlapping={overlapping} actions={actions} />
+				<SelectionPanel
+					selection={selection}
+					ids={selectedIds}
+					overlapping={overlapping}
+					actions={actions}
+				/>
 			) : (
 				<RoomPanel
 					room={room}

@@ -1,4 +1,5 @@
 import { GRID } from "@porchlight/domain/floor/measures.js";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import IconButton from "../ui/IconButton.jsx";
@@ -7,7 +8,7 @@ import Stack from "../ui/Stack.jsx";
 import { DIRECTIONS } from "./directions.js";
 import InspectorRow from "./InspectorRow.jsx";
 
-export default function PlaceFields({ table, actions }) {
+function PlaceFields({ roomId, actions }) {
 	const rooms = useRestaurant((view) => view.rooms);
 	return (
 		<>
@@ -30,7 +31,7 @@ export default function PlaceFields({ table, actions }) {
 						fill
 						label="Room"
 						options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
-						value={table.roomId}
+						value={roomId}
 						onChange={actions.moveToRoom}
 					/>
 				</InspectorRow>
@@ -38,5 +39,7 @@ export default function PlaceFields({ table, actions }) {
 		</>
 	);
 }
+
+export default memo(PlaceFields);
 
 const styles = StyleSheet.create({ arrow: { flexGrow: 1 } });

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
-import TableShape from "../floor/TableShape.jsx";
+import Furniture from "../floor/Furniture.jsx";
 import Text from "../ui/Text.jsx";
 import Touchable from "../ui/Touchable.jsx";
 
@@ -17,10 +17,16 @@ export default function PresetTile({ preset, chosen, style, ...touch }) {
 		<Touchable style={[styles.tile, chosen && tinted.amber, style]} {...touch}>
 			<View style={styles.picture}>
 				<View style={{ width: w, height: h, flexShrink: 0, transform: [{ scale }] }}>
-					<TableShape
-						table={{ ...preset, x: 0, y: 0, rotation: 0 }}
-						tone={{ ink, edge: ink, tint: edge }}
-						emphasis="forward"
+					<Furniture
+						borderWidth={5}
+						pieces={[
+							{
+								table: { ...preset, x: 0, y: 0, rotation: 0 },
+								fill: edge,
+								border: ink,
+								chairs: ink,
+							},
+						]}
 					/>
 				</View>
 			</View>

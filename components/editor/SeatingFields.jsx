@@ -1,4 +1,5 @@
 import { LIMITS } from "@porchlight/domain/limits.js";
+import { memo } from "react";
 import Field from "../ui/Field.jsx";
 import Pills, { numberOptions } from "../ui/Pills.jsx";
 import Stepper from "../ui/Stepper.jsx";
@@ -9,12 +10,13 @@ const SHAPES = [
 	{ value: "round", label: "Round", icon: "ellipse-outline" },
 ];
 
-export default function SeatingFields({ table, actions }) {
-	const setSeats = (seats) => actions.changeEach(() => ({ seats }));
+function SeatingFields({ ids, actions, ...table }) {
+	const setSeats = (seats) => actions.changeEach(() => ({ seats }), ids);
 	return (
 		<>
 			<Field label="Seats">
 				<Stepper
+					subject={ids}
 					label="Seats"
 					value={table.seats}
 					min={1}
@@ -34,8 +36,10 @@ export default function SeatingFields({ table, actions }) {
 				label="Shape"
 				options={SHAPES}
 				value={table.shape}
-				onChange={(shape) => actions.changeEach(() => ({ shape }))}
+				onChange={(shape) => actions.changeEach(() => ({ shape }), ids)}
 			/>
 		</>
 	);
 }
+
+export default memo(SeatingFields);

@@ -11,7 +11,7 @@ import PlaceFields from "./PlaceFields.jsx";
 import SeatingFields from "./SeatingFields.jsx";
 
 /** With several tables selected, the fields show the first one's values and set them all. */
-export default function SelectionPanel({ selection, overlapping, actions }) {
+export default function SelectionPanel({ selection, ids, overlapping, actions }) {
 	const [table] = selection;
 	const isSingle = selection.length === 1;
 	const whyKept = reasonToKeep(selection);
@@ -38,11 +38,17 @@ export default function SelectionPanel({ selection, overlapping, actions }) {
 					) : (
 						<AlignTools count={selection.length} actions={actions} />
 					)}
-					<SeatingFields table={table} actions={actions} />
+					<SeatingFields ids={ids} seats={table.seats} shape={table.shape} actions={actions} />
 				</Stack>
 				<Stack style={styles.column}>
-					<FrameFields table={table} actions={actions} />
-					<PlaceFields table={table} actions={actions} />
+					<FrameFields
+						ids={ids}
+						w={table.w}
+						h={table.h}
+						rotation={table.rotation}
+						actions={actions}
+					/>
+					<PlaceFields roomId={table.roomId} actions={actions} />
 				</Stack>
 			</Stack>
 			{/* Last, so that it does not push a button from under the finger as it comes and goes. */}

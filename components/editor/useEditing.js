@@ -4,7 +4,6 @@ import { useEffect, useLayoutEffect, useMemo, useReducer } from "react";
 import { Keyboard } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
-import { shallow } from "zustand/shallow";
 import { useEditorStore } from "../../stores/useEditorStore.js";
 import { usePreferencesStore } from "../../stores/usePreferencesStore.js";
 
@@ -19,9 +18,7 @@ function onGrab(grab) {
 	});
 }
 
-function onReshape(preview) {
-	if (!shallow(preview, useEditorStore.getState().preview)) useEditorStore.setState({ preview });
-}
+const onTurn = (angle) => useEditorStore.setState({ angle });
 
 /** What the canvas's gesture needs in order to edit: the scene to grab from, and where to report. */
 export function useEditing(tables, actions) {
@@ -44,12 +41,12 @@ export function useEditing(tables, actions) {
 		} else if (frame) {
 			actions.changeEach((table) => (offset ? moved(table, offset) : pick(frame, FRAME)));
 		}
-		useEditorStore.setState({ grab: null, preview: null });
+		useEditorStore.setState({ grab: null, angle: null });
 		countRelease();
 	});
 
 	// Only once the tables are drawn in their new places, or they would flick back to the old ones.
 	useEffect(() => pull.set(null), [pull, releases]);
 
-	return useMemo(() => ({ scene, pull, onGrab, onReshape, onRelease }), [scene, pull, onRelease]);
+	return useMemo(() => ({ scene, pull, onGrab, onTurn, onRelease }), [scene, pull, onRelease]);
 }

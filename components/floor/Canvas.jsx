@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
 		width: ROOM.width,
 		height: ROOM.height,
 		transformOrigin: "left top",
+		willChange: "transform",
 	},
 });

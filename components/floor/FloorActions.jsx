@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { useOpenEditor } from "../../hooks/useOpenEditor.js";
 import { useIsManager } from "../../hooks/useRestaurant.js";
 import { setPreferences, usePreferencesStore } from "../../stores/usePreferencesStore.js";
 import ToolButton from "../ui/ToolButton.jsx";
 
-export default function FloorActions({ roomId }) {
+function FloorActions({ roomId }) {
 	const showSections = usePreferencesStore((preferences) => preferences.showSections);
 	const isManager = useIsManager();
 	const openEditor = useOpenEditor();
@@ -21,3 +22,5 @@ export default function FloorActions({ roomId }) {
 		</>
 	);
 }
+
+export default memo(FloorActions);

@@ -9,8 +9,8 @@ import Stack from "../ui/Stack.jsx";
 import Canvas from "./Canvas.jsx";
 import NoTables from "./NoTables.jsx";
 
-/** A room for use during service. It stays fitted to its tables until the host moves it. */
-export default function FloorMap({ room, drawTable, onTapTable }) {
+/** A room in service, drawn by `children(tables)`. It stays fitted until the host moves it. */
+export default function FloorMap({ room, onTapTable, children }) {
 	const tables = useRestaurant((snapshot) => tablesInRoom(snapshot, room.id));
 	const view = useCamera();
 	const extent = JSON.stringify(boxAround(tables));
@@ -29,7 +29,7 @@ export default function FloorMap({ room, drawTable, onTapTable }) {
 				tables={tables}
 				onTap={(table) => table && onTapTable(table)}
 			>
-				{tables.map(drawTable)}
+				{children(tables)}
 			</Canvas>
 			{view.moved && (
 				<IconButton

@@ -4,12 +4,14 @@ import { TABLE_LOOKS } from "../../constants/statuses.js";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { useSections } from "../../hooks/useSections.js";
 import { themedStyles } from "../../hooks/useTheme.js";
+import { usePreferencesStore } from "../../stores/usePreferencesStore.js";
 import Avatar from "../servers/Avatar.jsx";
 import Icon from "../ui/Icon.jsx";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 
-export default function Legend({ showSections }) {
+export default function Legend() {
+	const showSections = usePreferencesStore((preferences) => preferences.showSections);
 	const styles = useStyles();
 	const tables = useRestaurant((view) => view.tables);
 	const servers = [...new Set(useSections().values())];

@@ -1,4 +1,6 @@
+import { centerOf } from "@porchlight/domain/floor/geometry.js";
 import { characterCount } from "@porchlight/domain/text.js";
+import { memo } from "react";
 import { Text, View } from "react-native";
 import { themedStyles } from "../../hooks/useTheme.js";
 import Icon from "../ui/Icon.jsx";
@@ -8,15 +10,26 @@ const LABEL_GLYPH = 0.78;
 const CAPTION_GLYPH = 0.58;
 const HEIGHT_FOR_NOTE = { rect: 80, round: 100 };
 const WIDTH_FOR_WORDS = { rect: 0.86, round: 0.76 };
+const ACTIVATE = [{ name: "activate" }];
 
-const sized = (fontSize) => ({ fontSize, lineHeight: fontSize * 1.12 });
+const sized = (size) => ({ fontSize: Math.floor(size), lineHeight: Math.round(size * 1.15) });
+
+// Fingers are handled by the canvas. These are for screen readers, and for a keyboard's click, which has no `detail`.
+const activating = (onActivate, table) => ({
+	role: "button",
+	accessible: true,
+	accessibilityActions: ACTIVATE,
+	onAccessibilityAction: () => onActivate(table),
+	onClick: (event) => event.detail === 0 && onActivate(table),
+});
 
 /** A table's label and `icon`, with a `caption` and a `note` under them and a `tag` over them, always upright. */
-export default function TableWords({ table, tone, fill, faint, icon, caption, note, tag }) {
+function TableWords({ table, tone, fill, icon, caption, note, tag, name, pressed, onActivate }) {
 	const styles = useStyles();
 	const { label, w, h, rotation, shape } = table;
 	const isOnEnd = Math.round(rotation / 90) % 2 === 1;
 	const [width, height] = isOnEnd ? [h, w] : [w, h];
+	const center = centerOf(table);
 	const room = width * WIDTH_FOR_WORDS[shape];
 	const labelSize = Math.min(
 		26,
@@ -24,21 +37,22 @@ export default function TableWords({ table, tone, fill, faint, icon, caption, no
 		room / ((characterCount(label) + (icon ? 1.1 : 0)) * LABEL_GLYPH),
 	);
 	const captionSize = Math.min(17, height * 0.24, room / (caption.length * CAPTION_GLYPH));
-	const tagSize = Math.min(17, height * 0.22);
 	return (
-		<View style={[styles.words, { width, height, transform: [{ rotate: `${-rotation}deg` }] }]}>
-			<View style={styles.line}>
+		<View
+			aria-label={name}
+			aria-pressed={pressed}
+			{...(onActivate && activating(onActivate, table))}
+			style={[
+				styles.words,
+				{ left: center.x - width / 2, top: center.y - height / 2, width, height },
+			]}
+		>
+			<Text allowFontScaling={false} style={[styles.label, sized(labelSize)]}>
 				{icon && <Icon name={icon} size={labelSize * 0.68} color={tone.ink} />}
-				<Text
-					allowFontScaling={false}
-					style={[styles.label, sized(labelSize), faint && styles.faint]}
-				>
-					{label}
-				</Text>
-			</View>
+				{icon ? `\u200a${label}` : label}
+			</Text>
 			<Text
 				allowFontScaling={false}
-				numberOfLines={1}
 				style={[styles.caption, sized(captionSize), { color: tone.ink }]}
 			>
 				{caption}
@@ -47,7 +61,7 @@ export default function TableWords({ table, tone, fill, faint, icon, caption, no
 				<Text
 					allowFontScaling={false}
 					numberOfLines={1}
-					style={[styles.note, faint && styles.faint, { maxWidth: room * 0.9 }]}
+					style={[styles.note, { maxWidth: room * 0.9 }]}
 				>
 					{note}
 				</Text>
@@ -55,7 +69,7 @@ export default function TableWords({ table, tone, fill, faint, icon, caption, no
 			{tag && (
 				<Text
 					allowFontScaling={false}
-					style={[styles.tag, sized(tagSize), { backgroundColor: fill.ink }]}
+					style={[styles.tag, sized(Math.min(17, height * 0.22)), { backgroundColor: fill.ink }]}
 				>
 					{tag}
 				</Text>
@@ -64,13 +78,14 @@ export default function TableWords({ table, tone, fill, faint, icon, caption, no
 	);
 }
 
+export default memo(TableWords);
+
 const useStyles = themedStyles(({ color, font }) => ({
-	words: { position: "absolute", alignItems: "center", justifyContent: "center", gap: 1 },
-	line: { flexDirection: "row", alignItems: "center", gap: 3 },
-	label: { color: color.text, fontFamily: font.bold, textAlign: "center" },
-	caption: { fontFamily: font.semibold, fontVariant: ["tabular-nums"] },
-	note: { color: color.text, fontFamily: font.regular, ...sized(14) },
-	faint: { color: color.muted },
+	words: { position: "absolute", alignItems: "center", justifyContent: "center" },
+	// Static, which spares a browser a layer for each line.
+	label: { position: "static", color: color.text, fontFamily: font.bold, textAlign: "center" },
+	caption: { position: "static", fontFamily: font.semibold, fontVariant: ["tabular-nums"] },
+	note: { position: "static", color: color.text, fontFamily: font.regular, ...sized(14) },
 	tag: {
 		position: "absolute",
 		top: -12,

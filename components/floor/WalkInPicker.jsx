@@ -1,3 +1,4 @@
+import { clamp } from "@porchlight/domain/floor/geometry.js";
 import { LIMITS } from "@porchlight/domain/limits.js";
 import { countOf } from "@porchlight/domain/text.js";
 import { useState } from "react";
@@ -29,7 +30,7 @@ export default function WalkInPicker({ table }) {
 							key={count}
 							label={`Seat ${countOf(count, "guest")}`}
 							tone={count <= table.seats ? "amber" : undefined}
-							onPress={() => seatWalkIns(table, count, minutesAgo)}
+							onPress={() => seatWalkIns(table, count, minutesAgo || 0)}
 							style={styles.key}
 						>
 							<Text variant="figure" tone={count <= table.seats ? "amber" : "muted"}>
@@ -54,7 +55,7 @@ export default function WalkInPicker({ table }) {
 					min={0}
 					max={LONGEST_AGO_MIN}
 					step={5}
-					onCommit={setMinutesAgo}
+					onChange={(minutes) => setMinutesAgo(clamp(minutes, 0, LONGEST_AGO_MIN))}
 				/>
 			</Field>
 		</>

@@ -19,7 +19,7 @@ export function canvasGesture({
 	scene,
 	pull,
 	onGrab,
-	onReshape,
+	onTurn,
 	onRelease,
 }) {
 	const begin = (mode, fingers) => {
@@ -44,8 +44,7 @@ export function canvasGesture({
 		"worklet";
 		const outcome = pullTo(grab, toRoom(view, finger));
 		pull.set(outcome);
-		// A move only shifts a layer. A new size or angle has to be drawn, with its chairs.
-		if (grab.kind === "resize" || grab.kind === "rotate") scheduleOnRN(onReshape, outcome.frame);
+		if (grab.kind === "rotate") scheduleOnRN(onTurn, outcome.frame.rotation);
 	};
 
 	const abandon = () => {

@@ -27,6 +27,10 @@ export function usePointerExtras(zoomBy) {
 		for (const type of ["touchmove", "touchend"]) {
 			canvas.addEventListener(type, (event) => event.cancelable && event.preventDefault(), options);
 		}
+		// Only the gesture needs these, and React would otherwise look into every one.
+		for (const type of ["touchmove", "pointermove"]) {
+			canvas.addEventListener(type, (event) => event.stopPropagation(), options);
+		}
 		// Focusing a table that is out of view scrolls its box, which would put touches out of step.
 		canvas.addEventListener("scroll", ({ target }) => target.scrollTo(0, 0), {
 			...options,

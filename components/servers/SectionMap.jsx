@@ -1,13 +1,14 @@
 import { findById, toggled } from "@porchlight/domain/lists.js";
-import { shiftOwning } from "@porchlight/domain/shifts.js";
+import { sectionOf, shiftOwning } from "@porchlight/domain/shifts.js";
 import { useState } from "react";
 import useLatestCallback from "use-latest-callback";
 import { useAct } from "../../hooks/useAct.js";
 import { useIsManager, useRestaurant } from "../../hooks/useRestaurant.js";
 import { useSections } from "../../hooks/useSections.js";
 import { themedStyles } from "../../hooks/useTheme.js";
+import Emphasis from "../floor/Emphasis.jsx";
 import FloorMap from "../floor/FloorMap.jsx";
-import LiveTable from "../floor/LiveTable.jsx";
+import LiveTables from "../floor/LiveTables.jsx";
 import NoTables from "../floor/NoTables.jsx";
 import RoomTabs from "../floor/RoomTabs.jsx";
 import Stack from "../ui/Stack.jsx";
@@ -35,21 +36,21 @@ export default function SectionMap({ shift, onAssign, style }) {
 		return unassigned ? `${unassigned} unassigned` : "All assigned";
 	}
 
-	const drawTable = (table) => (
-		<LiveTable
-			key={table.id}
-			table={table}
-			server={sections.get(table.id)}
-			emphasis={shift?.tableIds.includes(table.id) ? "forward" : undefined}
-			forwardBecause="in this section"
-			onActivate={tapTable}
-		/>
+	const draw = (tables) => (
+		<>
+			<LiveTables tables={tables} showSections onActivate={tapTable} />
+			{shift && <Emphasis forward={sectionOf({ tables }, shift)} />}
+		</>
 	);
 
 	return (
 		<Stack gap="none" style={style}>
 			<RoomTabs roomId={roomId} onChange={setRoomId} describe={describeRoom} empty={<NoTables />}>
-				{(room) => <FloorMap room={room} drawTable={drawTable} onTapTable={tapTable} />}
+				{(room) => (
+					<FloorMap room={room} onTapTable={tapTable}>
+						{draw}
+					</FloorMap>
+				)}
 			</RoomTabs>
 			<Text
 				variant="label"

@@ -1,4 +1,5 @@
 import { countOf } from "@porchlight/domain/text.js";
+import { memo } from "react";
 import { useSyncState } from "../../hooks/useRestaurant.js";
 import { useIsOnline, useSetAside, useUnsentCount } from "../../hooks/useSyncStatus.js";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
@@ -11,7 +12,7 @@ import Touchable from "../ui/Touchable.jsx";
 import AttentionSheet from "./AttentionSheet.jsx";
 
 /** The strips under the title bar. With nothing wrong there are none. */
-export default function SyncStatus() {
+function SyncStatus() {
 	const styles = useStyles();
 	const { tinted } = useTheme();
 	const online = useIsOnline();
@@ -49,6 +50,8 @@ export default function SyncStatus() {
 		</>
 	);
 }
+
+export default memo(SyncStatus);
 
 const useStyles = themedStyles(({ space, target }) => ({
 	strip: {

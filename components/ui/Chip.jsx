@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
 import Text from "./Text.jsx";
 
-export default function Chip({ label, tone }) {
+function Chip({ label, tone }) {
 	const styles = useStyles();
 	const { ink, tint } = useTheme().tone[tone];
 	return (
@@ -14,6 +15,8 @@ export default function Chip({ label, tone }) {
 		</View>
 	);
 }
+
+export default memo(Chip);
 
 const useStyles = themedStyles(({ radius }) => ({
 	chip: {

@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Icon from "./Icon.jsx";
 import Stack from "./Stack.jsx";
 import Text from "./Text.jsx";
 
-export default function Fact({ icon, tone = "muted", lines, tabular, children }) {
+function Fact({ icon, tone = "muted", lines, tabular, children }) {
 	return (
 		<Stack row gap="xs" style={styles.fact}>
 			<Icon name={icon} size={14} tone={tone} />
@@ -18,5 +19,7 @@ export default function Fact({ icon, tone = "muted", lines, tabular, children })
 		</Stack>
 	);
 }
+
+export default memo(Fact);
 
 const styles = StyleSheet.create({ fact: { flexShrink: 1 } });

@@ -1,7 +1,10 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { useTheme } from "../../hooks/useTheme.js";
 
-export default function Icon({ name, size = 20, tone = "muted", color }) {
+function Icon({ name, size = 20, tone = "muted", color }) {
 	const { ink } = useTheme();
 	return <Ionicons aria-hidden name={name} size={size} color={color ?? ink[tone]} />;
 }
+
+export default memo(Icon);

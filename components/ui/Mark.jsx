@@ -1,8 +1,9 @@
+import { memo } from "react";
 import Svg, { G, Path, Rect } from "react-native-svg";
 import { useTheme } from "../../hooks/useTheme.js";
 
 /** Porchlight's lantern. */
-export default function Mark({ size }) {
+function Mark({ size }) {
 	const { brand } = useTheme();
 	return (
 		<Svg aria-hidden width={size} height={size} viewBox="0 0 64 64" style={{ flexShrink: 0 }}>
@@ -24,3 +25,5 @@ export default function Mark({ size }) {
 		</Svg>
 	);
 }
+
+export default memo(Mark);

@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import IconButton from "./IconButton.jsx";
 import Input from "./Input.jsx";
 
-export default function SearchBox({ label, value, onChange, style, ...props }) {
+function SearchBox({ label, value, onChange, style, ...props }) {
 	const styles = useStyles();
 	return (
 		<View style={[styles.box, style]}>
@@ -33,6 +34,8 @@ export default function SearchBox({ label, value, onChange, style, ...props }) {
 		</View>
 	);
 }
+
+export default memo(SearchBox);
 
 const useStyles = themedStyles(({ color, space, radius, target }) => ({
 	box: { justifyContent: "center" },

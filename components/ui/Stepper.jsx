@@ -1,32 +1,44 @@
 import { clamp } from "@porchlight/domain/floor/geometry.js";
-import { useState } from "react";
+import { useDraft } from "../../hooks/useDraft.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import IconButton from "./IconButton.jsx";
 import Input from "./Input.jsx";
 import Stack from "./Stack.jsx";
 
+const toNumber = (text) => (text.trim() ? Number(text.normalize("NFKC")) : NaN);
+
 /**
  * A large number that can be stepped or typed. `onChange` hears each keystroke, for a form to
- * check. With `onCommit` instead, it hears a typed number once it is whole, and within range.
+ * check. With `onCommit` instead, it hears a typed number once it is finished, and within range.
  */
-export default function Stepper({ label, value, min, max, step = 1, invalid, onChange, onCommit }) {
+export default function Stepper({
+	label,
+	value,
+	min,
+	max,
+	step = 1,
+	subject,
+	invalid,
+	onChange,
+	onCommit,
+}) {
 	const styles = useStyles();
-	const [typed, setTyped] = useState(null);
-	const toNumber = (text) => (text.trim() ? Number(text.normalize("NFKC")) : NaN);
-
-	function settleOn(number) {
-		setTyped(null);
-		(onChange ?? onCommit)(clamp(Math.round(number), min, max));
-	}
+	const settleOn = (number) => (onChange ?? onCommit)(clamp(Math.round(number), min, max));
+	const draft = useDraft(
+		subject,
+		(text) => onCommit && Number.isFinite(toNumber(text)) && settleOn(toNumber(text)),
+	);
+	// In a form, a value that was set from outside replaces what was typed.
+	const isTyping = draft.text !== null && (!onChange || Object.is(toNumber(draft.text), value));
 
 	function type(text) {
-		setTyped(text);
+		draft.type(text);
 		onChange?.(toNumber(text));
 	}
 
-	function finishTyping() {
-		if (onCommit && Number.isFinite(toNumber(typed ?? ""))) settleOn(toNumber(typed));
-		setTyped(null);
+	function stepBy(amount) {
+		draft.drop();
+		settleOn(((isTyping ? toNumber(draft.text) : value) || 0) + amount);
 	}
 
 	return (
@@ -35,7 +47,7 @@ export default function Stepper({ label, value, min, max, step = 1, invalid, onC
 				icon="remove"
 				label={`${label}: less`}
 				disabled={value <= min}
-				onPress={() => settleOn((value || 0) - step)}
+				onPress={() => stepBy(-step)}
 				style={styles.step}
 			/>
 			<Input
@@ -43,16 +55,16 @@ export default function Stepper({ label, value, min, max, step = 1, invalid, onC
 				inputMode="numeric"
 				selectTextOnFocus
 				invalid={invalid}
-				value={typed ?? (Number.isNaN(value) ? "" : String(value))}
+				value={isTyping ? draft.text : String(Number.isNaN(value) ? "" : value)}
 				onChangeText={type}
-				onBlur={finishTyping}
+				onBlur={draft.finish}
 				style={styles.number}
 			/>
 			<IconButton
 				icon="add"
 				label={`${label}: more`}
 				disabled={value >= max}
-				onPress={() => settleOn((value || 0) + step)}
+				onPress={() => stepBy(step)}
 				style={styles.step}
 			/>
 		</Stack>

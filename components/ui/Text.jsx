@@ -30,7 +30,7 @@ export default function Text({
 }
 
 const useStyles = themedStyles(({ type, ink }) => ({
-	...mapValues(type, (face) => ({ ...face, flexShrink: 1 })),
+	...mapValues(type, (face) => ({ ...face, position: "static", flexShrink: 1 })),
 	...mapValues(ink, (color) => ({ color })),
 	centered: { textAlign: "center" },
 	grow: { flex: 1 },

@@ -1,32 +1,18 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
-import Animated from "react-native-reanimated";
+import { memo } from "react";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
 import { hideToast } from "../../stores/useToastStore.js";
 import Button from "./Button.jsx";
+import Countdown from "./Countdown.jsx";
 import Icon from "./Icon.jsx";
 import IconButton from "./IconButton.jsx";
 import Stack from "./Stack.jsx";
 import Text from "./Text.jsx";
 
-const SHOWN_MS = 7000;
 const ICONS = { green: "checkmark-circle", amber: "notifications", red: "alert-circle" };
-const COUNTDOWN = {
-	animationName: { from: { transform: [{ scaleX: 1 }] }, to: { transform: [{ scaleX: 0 }] } },
-	animationDuration: SHOWN_MS,
-	animationTimingFunction: "linear",
-	animationFillMode: "forwards",
-};
 
-export default function Toast({ id, title, body, tone, action }) {
+function Toast({ id, title, body, tone, action, hiddenAt }) {
 	const styles = useStyles();
 	const { ink, edge } = useTheme().tone[tone];
-
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(title);
-		const timer = setTimeout(() => hideToast(id), SHOWN_MS);
-		return () => clearTimeout(timer);
-	}, [id, title]);
 
 	function takeAction() {
 		hideToast(id);
@@ -48,10 +34,12 @@ export default function Toast({ id, title, body, tone, action }) {
 			</Stack>
 			{action && <Button tone="amber" label={action.label} onPress={takeAction} />}
 			<IconButton quiet icon="close" label="Hide this message" onPress={() => hideToast(id)} />
-			<Animated.View style={[styles.countdown, { backgroundColor: ink }, COUNTDOWN]} />
+			<Countdown key={id} until={hiddenAt} color={ink} />
 		</Stack>
 	);
 }
+
+export default memo(Toast);
 
 const useStyles = themedStyles(({ color, space, radius }) => ({
 	toast: {
@@ -63,13 +51,5 @@ const useStyles = themedStyles(({ color, space, radius }) => ({
 		backgroundColor: color.raised,
 		boxShadow: `0 4px 16px ${color.shadow}`,
 		pointerEvents: "auto",
-	},
-	countdown: {
-		position: "absolute",
-		left: 0,
-		right: 0,
-		bottom: 0,
-		height: 3,
-		transformOrigin: "left",
 	},
 }));

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../hooks/useLayout.js";
@@ -5,12 +6,17 @@ import { useToastStore } from "../../stores/useToastStore.js";
 import Stack from "./Stack.jsx";
 import Toast from "./Toast.jsx";
 
+const NONE = [];
 const MARGIN = 8;
 const WIDTH = 420;
 
 /** Over a phone's title bar or a tablet's map legend, where they cover nothing that a host taps. */
 export default function Toasts() {
-	const toasts = useToastStore((state) => state.toasts);
+	// A frame behind the change that it reports, so that the change itself is not held up.
+	const toasts = useDeferredValue(
+		useToastStore((state) => state.toasts),
+		NONE,
+	);
 	const { isPhone, width } = useLayout();
 	const insets = useSafeAreaInsets();
 	const place = isPhone ? { top: insets.top + MARGIN / 2 } : { bottom: insets.bottom + MARGIN };
@@ -24,7 +30,7 @@ export default function Toasts() {
 			]}
 		>
 			{toasts.map((toast) => (
-				<Toast key={toast.id} {...toast} />
+				<Toast key={toast.slot} {...toast} />
 			))}
 		</Stack>
 	);

@@ -1,4 +1,5 @@
 import { isOpen } from "@porchlight/domain/parties.js";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { usePartyActions } from "../../hooks/usePartyActions.js";
 import { openSheet } from "../../stores/useSheetStore.js";
@@ -11,7 +12,7 @@ import PartySheet from "./PartySheet.jsx";
 import RemoveSheet from "./RemoveSheet.jsx";
 
 /** The likely next step is tinted, but no button moves, so that a second tap cannot land on another. */
-export default function PartyButtons({ party, unread, textFailed, onSeat }) {
+function PartyButtons({ party, unread, textFailed, onSeat }) {
 	const { notify, restore, markRead } = usePartyActions(party);
 	const { name } = party;
 	const isWaiting = party.status === "waiting";
@@ -81,6 +82,8 @@ export default function PartyButtons({ party, unread, textFailed, onSeat }) {
 		</Stack>
 	);
 }
+
+export default memo(PartyButtons);
 
 const styles = StyleSheet.create({
 	buttons: { columnGap: 6 },

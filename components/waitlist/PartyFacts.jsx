@@ -1,6 +1,7 @@
 import { findById } from "@porchlight/domain/lists.js";
 import { isOpen, isPastQuote } from "@porchlight/domain/parties.js";
 import { elapsedMinutes, formatClock, formatMinutes } from "@porchlight/domain/time.js";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import Fact from "../ui/Fact.jsx";
@@ -8,7 +9,7 @@ import Stack from "../ui/Stack.jsx";
 
 const ago = (minutes) => (minutes ? `${formatMinutes(minutes)} ago` : "just now");
 
-export default function PartyFacts({ party, textFailed }) {
+function PartyFacts({ party, textFailed }) {
 	const open = isOpen(party);
 	const { waited, late, notified, closed, table } = useRestaurant((view, now) => ({
 		waited: formatMinutes(elapsedMinutes(party.createdAt, party.closedAt ?? now)),
@@ -55,5 +56,7 @@ export default function PartyFacts({ party, textFailed }) {
 		</Stack>
 	);
 }
+
+export default memo(PartyFacts);
 
 const styles = StyleSheet.create({ facts: { columnGap: 12, rowGap: 2 } });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { PARTY_LOOKS } from "../../constants/statuses.js";
 import Chip from "../ui/Chip.jsx";
@@ -5,7 +6,7 @@ import Icon from "../ui/Icon.jsx";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 
-export default function PartyHeadline({ party }) {
+function PartyHeadline({ party }) {
 	return (
 		<Stack row>
 			<Text variant="heading" numberOfLines={1}>
@@ -21,5 +22,7 @@ export default function PartyHeadline({ party }) {
 		</Stack>
 	);
 }
+
+export default memo(PartyHeadline);
 
 const styles = StyleSheet.create({ size: { flexGrow: 1 } });

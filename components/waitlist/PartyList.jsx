@@ -1,7 +1,7 @@
 import { ascending } from "@porchlight/domain/lists.js";
 import { isUnread } from "@porchlight/domain/messages.js";
 import { isOpen, matchesSearch, partiesOnList } from "@porchlight/domain/parties.js";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
@@ -30,6 +30,11 @@ export default function PartyList({ columns = 1, onSeat, style }) {
 	);
 	const shown = (list === "waiting" ? waiting : done).filter(
 		(party) => !search || matchesSearch(party, search),
+	);
+
+	const renderItem = useCallback(
+		({ item }) => <PartyCard party={item} columns={columns} onSeat={onSeat} />,
+		[columns, onSeat],
 	);
 
 	function showWholeList() {
@@ -64,11 +69,11 @@ export default function PartyList({ columns = 1, onSeat, style }) {
 				key={`${columns} ${list}`}
 				data={shown}
 				numColumns={columns}
-				renderItem={({ item }) => <PartyCard party={item} columns={columns} onSeat={onSeat} />}
+				renderItem={renderItem}
 				ListEmptyComponent={<NoParties list={list} search={search} />}
 				initialNumToRender={6}
 				maxToRenderPerBatch={4}
-				windowSize={5}
+				windowSize={3}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.cards}
 			/>

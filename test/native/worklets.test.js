@@ -38,7 +38,7 @@ function aCanvas(scene) {
 		pull: shared(null),
 		scene: scene && shared({ tables: [T1, T2], selectedIds: ["T1"], snapping: true, ...scene }),
 		...Object.fromEntries(
-			["onTap", "onViewMoved", "onGrab", "onReshape", "onRelease"].map((name) => [name, jest.fn()]),
+			["onTap", "onViewMoved", "onGrab", "onTurn", "onRelease"].map((name) => [name, jest.fn()]),
 		),
 	};
 	const { handlers } = canvasGesture(canvas);

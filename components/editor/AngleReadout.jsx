@@ -3,18 +3,15 @@ import { themedStyles } from "../../hooks/useTheme.js";
 import { useEditorStore } from "../../stores/useEditorStore.js";
 import Text from "../ui/Text.jsx";
 
-const reading = ({ grab, preview }) =>
-	preview && (grab?.kind === "rotate" ? `${preview.rotation}°` : `${preview.w} × ${preview.h}`);
-
-/** The angle or size in mid-gesture, at the top of the canvas where no finger covers it. */
-export default function GestureReadout() {
+/** The angle in mid-turn, at the top of the canvas where no finger covers it. */
+export default function AngleReadout() {
 	const styles = useStyles();
-	const text = useEditorStore(reading);
+	const angle = useEditorStore((editor) => editor.angle);
 	return (
-		text && (
+		angle !== null && (
 			<View style={styles.readout}>
 				<Text variant="heading" tone="onAmber">
-					{text}
+					{angle}°
 				</Text>
 			</View>
 		)

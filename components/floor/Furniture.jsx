@@ -1,0 +1,60 @@
+import { boxAround, grown } from "@porchlight/domain/floor/geometry.js";
+import { CHAIR } from "@porchlight/domain/floor/measures.js";
+import { groupBy } from "@porchlight/domain/lists.js";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useLayout } from "../../hooks/useLayout.js";
+import { pathsOf } from "./tablePaths.js";
+
+const MARGIN = CHAIR.width;
+
+const joined = (parts, colorsOf) =>
+	[...groupBy(parts, colorsOf)].map(([key, alike]) => ({
+		...alike[0],
+		key,
+		d: alike.map(({ d }) => d).join(""),
+	}));
+
+/**
+ * Tables and chairs, from `pieces` of `{ table, fill, border, chairs, taken?, takenChairs? }`.
+ * All that share a colour are one path, so a full room costs about as much to draw as one table.
+ */
+export default function Furniture({ pieces, borderWidth = 2, testID }) {
+	const screen = useLayout();
+	if (pieces.length === 0) return null;
+
+	const tops = pieces.map(({ table, fill, border }) => ({ fill, border, d: pathsOf(table).top }));
+	const chairs = pieces.flatMap(({ table, taken = 0, ...colors }) => [
+		{ color: colors.takenChairs, d: pathsOf(table).chairs.slice(0, taken).join("") },
+		{ color: colors.chairs, d: pathsOf(table).chairs.slice(taken).join("") },
+	]);
+
+	// A device draws an SVG into a bitmap of its laid-out size, so that is kept within the window's.
+	const { x, y, w, h } = grown(boxAround(pieces.map(({ table }) => table)), MARGIN);
+	const scale = Math.max(1, Math.max(w, h) / Math.max(screen.width, screen.height));
+	const [width, height] = [Math.ceil(w / scale), Math.ceil(h / scale)];
+
+	return (
+		<View
+			aria-hidden
+			testID={testID}
+			style={[styles.drawing, { left: x, top: y, transform: [{ scale }] }]}
+		>
+			<Svg width={width} height={height} viewBox={`${x} ${y} ${width * scale} ${height * scale}`}>
+				{joined(
+					chairs.filter(({ color, d }) => color && d),
+					({ color }) => color,
+				).map(({ key, d, color }) => (
+					<Path key={key} d={d} stroke={color} strokeWidth={CHAIR.depth} strokeLinecap="round" />
+				))}
+				{joined(tops, ({ fill, border }) => `${fill} ${border}`).map(({ key, d, fill, border }) => (
+					<Path key={key} d={d} fill={fill} stroke={border} strokeWidth={borderWidth} />
+				))}
+			</Svg>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	drawing: { position: "absolute", transformOrigin: "left top", pointerEvents: "none" },
+});

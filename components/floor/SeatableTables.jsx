@@ -1,0 +1,28 @@
+import { fits } from "@porchlight/domain/tables.js";
+import { useSeatMode } from "../../hooks/useSeatMode.js";
+import { usePreferencesStore } from "../../stores/usePreferencesStore.js";
+import Emphasis from "./Emphasis.jsx";
+import LiveTables from "./LiveTables.jsx";
+
+/** The live tables. In seat mode those that fit the party come forward, and the rest are dimmed. */
+export default function SeatableTables({ tables, onActivate }) {
+	const { party, table: suggested } = useSeatMode();
+	const showSections = usePreferencesStore((preferences) => preferences.showSections);
+	return (
+		<>
+			<LiveTables
+				tables={tables}
+				showSections={showSections}
+				suggested={suggested}
+				onActivate={onActivate}
+			/>
+			{party && (
+				<Emphasis
+					tone="blue"
+					forward={tables.filter((table) => fits(table, party.size))}
+					dimmed={tables.filter((table) => !fits(table, party.size))}
+				/>
+			)}
+		</>
+	);
+}
