@@ -21,7 +21,8 @@ export function createCodes({ db, settings, allowances, now }) {
 		}
 		const code = String(randomInt(1_000_000)).padStart(6, "0");
 		await deliver(code).catch(async (error) => {
-			await allowances.giveBack({ unusedCodes: recipient });
+			// One that may have arrived all the same still counts.
+			if (error.failure !== "unconfirmed") await allowances.giveBack({ unusedCodes: recipient });
 			throw error;
 		});
 		const row = {

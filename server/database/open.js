@@ -6,6 +6,8 @@ import { SetupError } from "../command.js";
 
 const migrationsFolder = fileURLToPath(new URL("migrations", import.meta.url));
 
+export const drizzleOn = (client) => drizzle(client, { casing: "snake_case" });
+
 export const databaseName = (url) => decodeURIComponent(new URL(url).pathname.slice(1));
 
 function explain({ code }, url) {
@@ -57,5 +59,5 @@ export async function openDatabase(url) {
 		// Under the default, a read made before taking a lock would hide what was written meanwhile.
 		connection.query("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED", ignoreOutcome);
 	});
-	return drizzle(pool, { casing: "snake_case" });
+	return drizzleOn(pool);
 }

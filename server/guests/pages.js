@@ -4,6 +4,7 @@ import { guestPagePath } from "@porchlight/domain/templates.js";
 import { Eta } from "eta";
 import { Router } from "express";
 import { contentSecurityPolicy } from "helmet";
+import QRCode from "qrcode";
 import { isDatabaseAway } from "../database/errors.js";
 import { lastHeardFrom, partyByLink, snapshotBySlug } from "./lookups.js";
 import { partyView, restaurantView } from "./viewModels.js";
@@ -59,6 +60,13 @@ export function guestPages(services) {
 		const { snapshot, party } = await partyByLink(services, params.token);
 		response.set("X-Robots-Tag", "noindex");
 		response.send(render("party", partyView(snapshot, party, await timesFor(snapshot))));
+	});
+
+	router.get("/r/:slug/sign", strictPolicy, async ({ params }, response) => {
+		const { restaurant, publicUrl } = await snapshotBySlug(services, params.slug);
+		const link = publicUrl + guestPagePath(restaurant);
+		const qrCode = await QRCode.toString(link, { type: "svg" });
+		response.send(render("sign", { restaurantName: restaurant.name, link, qrCode }));
 	});
 
 	router.get("/r/:slug/manifest", async ({ params }, response) => {

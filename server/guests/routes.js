@@ -66,15 +66,15 @@ export function guestRoutes(services) {
 			// The same for every phone, so that the answer does not tell who is on the list.
 			const refusal = joinRefusal(snapshot, now());
 			if (refusal) throw refusal;
-			await codes.issue(
-				{ ...subject, caps: { codesByCaller: ip, codesByRestaurant: id } },
-				(code) => {
-					const body = straighten(
-						`${code} is your code to join the list at ${name}. Reply STOP to opt out.`,
-					);
-					return sendText(snapshot, subject.recipient, body).catch(explainUnsentCode);
-				},
-			);
+			const textCode = (code) =>
+				sendText(
+					snapshot,
+					subject.recipient,
+					straighten(`${code} is your code to join the list at ${name}. Reply STOP to opt out.`),
+				);
+			await codes
+				.issue({ ...subject, caps: { codesByCaller: ip, codesByRestaurant: id } }, textCode)
+				.catch(explainUnsentCode);
 			response.json({ sentTo: formatPhone(subject.recipient, country) });
 		},
 	);
@@ -82,8 +82,12 @@ export function guestRoutes(services) {
 	router.post("/public/:slug/join", accepts(guestJoin), async ({ params, input }, response) => {
 		const before = await snapshotBySlug(services, params.slug);
 		const subject = codeSubject(before, input.phone);
-		await codes.redeem({ ...subject, code: input.code });
-		await live.write(before.restaurant.id, joinList, { ...input, phone: subject.recipient });
+		// The same `id` again is the page repeating a join whose answer was lost, after its code was spent.
+		const isRepeat = input.id && openPartyWithPhone(before, subject.recipient)?.id === input.id;
+		if (!isRepeat) {
+			await codes.redeem({ ...subject, code: input.code });
+			await live.write(before.restaurant.id, joinList, { ...input, phone: subject.recipient });
+		}
 		const snapshot = await live.read(before.restaurant.id);
 		const party = openPartyWithPhone(snapshot, subject.recipient);
 		if (!party) throw new Refusal("party_closed", "The host has just taken you off the list.");

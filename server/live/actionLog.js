@@ -1,29 +1,30 @@
 import { and, desc, eq, lte } from "drizzle-orm";
 import { actions } from "../database/schema.js";
+import { param, prepared, preparedInsert } from "../database/transactions.js";
 
-export async function findReceipt(tx, restaurantId, actionId) {
-	const [receipt] = await tx
+const ofRestaurant = eq(actions.restaurantId, param("restaurantId"));
+
+export const selectReceipt = prepared((db) =>
+	db
 		.select({ revision: actions.revision, at: actions.at, notice: actions.notice })
 		.from(actions)
-		.where(and(eq(actions.restaurantId, restaurantId), eq(actions.id, actionId)));
-	return receipt;
-}
+		.where(and(ofRestaurant, eq(actions.id, param("actionId")))),
+);
 
-export const recordAction = (tx, action) => tx.insert(actions).values(action);
+export const recordAction = preparedInsert(actions);
 
 /** Tells a device whose reply was lost that a snapshot already holds its action. */
-export async function lastActionId(db, { restaurantId, deviceId }, revision) {
-	const [last] = await db
+export const selectLastAction = prepared((db) =>
+	db
 		.select({ id: actions.id })
 		.from(actions)
 		.where(
 			and(
-				eq(actions.restaurantId, restaurantId),
-				eq(actions.deviceId, deviceId),
-				lte(actions.revision, revision),
+				ofRestaurant,
+				eq(actions.deviceId, param("deviceId")),
+				lte(actions.revision, param("revision")),
 			),
 		)
 		.orderBy(desc(actions.revision))
-		.limit(1);
-	return last?.id ?? null;
-}
+		.limit(1),
+);

@@ -5,8 +5,9 @@ import { HOUR } from "@porchlight/domain/time.js";
 import { eq } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { restaurants } from "../database/schema.js";
+import { inTransaction, param, prepared } from "../database/transactions.js";
 import { randomToken } from "../secrets.js";
-import { findReceipt, recordAction } from "./actionLog.js";
+import { recordAction, selectReceipt } from "./actionLog.js";
 import { loadSnapshot, withAgedOutRows } from "./loadSnapshot.js";
 import { saveChanges } from "./saveChanges.js";
 import { createTurns } from "./turns.js";
@@ -16,11 +17,13 @@ const NO_DEVICE = "";
 
 const newLinkToken = () => randomToken(12).replace(/[-_]/g, "x");
 
-const revisionOf = (db, restaurantId) =>
+const revisionQuery = (db) =>
 	db
 		.select({ revision: restaurants.revision })
 		.from(restaurants)
-		.where(eq(restaurants.id, restaurantId));
+		.where(eq(restaurants.id, param("restaurantId")));
+const selectRevision = prepared(revisionQuery);
+const lockRevision = prepared((tx) => revisionQuery(tx).for("update"));
 
 /** The one way to read and to change a restaurant's live data. `announce` hears of each commit. */
 export function createLiveData({ db, settings, now }, announce) {
@@ -51,7 +54,7 @@ export function createLiveData({ db, settings, now }, announce) {
 	}
 
 	async function read(restaurantId) {
-		const [{ revision }] = await revisionOf(db, restaurantId);
+		const [{ revision }] = await selectRevision(db, { restaurantId });
 		return (
 			cached(restaurantId, revision, now()) ??
 			db.transaction((tx) => load(tx, restaurantId, now()), { isolationLevel: "repeatable read" })
@@ -59,15 +62,18 @@ export function createLiveData({ db, settings, now }, announce) {
 	}
 
 	const lockedTransaction = (restaurantId, work) =>
-		db.transaction(async (tx) => {
-			const [{ revision }] = await revisionOf(tx, restaurantId).for("update");
+		inTransaction(db, async (tx) => {
+			const [{ revision }] = await lockRevision(tx, { restaurantId });
 			return work(tx, revision);
 		});
 
 	async function apply(tx, snapshot, rule, args, context) {
-		const before = context.waited ? await withAgedOutRows(tx, snapshot, args) : snapshot;
+		// A live tap can mean only what is on the screen. The server itself, with no role, may mean more.
+		const before =
+			context.waited || !context.role ? await withAgedOutRows(tx, snapshot, args) : snapshot;
 		const { notice = null, ...changes } = await rule(before, args, context, tx);
-		if (Object.keys(changes).length === 0) return { receipt: { revision: before.revision } };
+		if (Object.keys(changes).length === 0)
+			return { receipt: { revision: before.revision, at: context.at, notice } };
 
 		const receipt = { revision: before.revision + 1, at: context.at, notice };
 		await saveChanges(tx, before, changes, { ...receipt, deviceId: context.deviceId });
@@ -82,7 +88,7 @@ export function createLiveData({ db, settings, now }, announce) {
 	function write(
 		restaurantId,
 		rule,
-		args,
+		args = {},
 		{ actionId, occurredAt, role, deviceId = NO_DEVICE } = {},
 	) {
 		const id = actionId ?? randomUUID();
@@ -90,7 +96,7 @@ export function createLiveData({ db, settings, now }, announce) {
 			const { receipt, changes, after } = await lockedTransaction(
 				restaurantId,
 				async (tx, revision) => {
-					const earlier = actionId && (await findReceipt(tx, restaurantId, actionId));
+					const [earlier] = actionId ? await selectReceipt(tx, { restaurantId, actionId }) : [];
 					if (earlier) return { receipt: earlier };
 
 					const time = now();

@@ -4,7 +4,7 @@ import { parseInput } from "@porchlight/domain/refusal.js";
 import { Router } from "express";
 import { RESTAURANT } from "../http/guards.js";
 import { accepts } from "../http/input.js";
-import { lastActionId } from "./actionLog.js";
+import { selectLastAction } from "./actionLog.js";
 
 const writeHeaders = record({ "idempotency-key": id, "occurred-at": time }).partial();
 
@@ -13,10 +13,11 @@ export function liveRoutes({ db, live, now, allow }) {
 
 	router.get(`${RESTAURANT}/snapshot`, allow("host"), async ({ caller }, response) => {
 		const snapshot = await live.read(caller.restaurantId);
+		const [lastAction] = await selectLastAction(db, { ...caller, revision: snapshot.revision });
 		response.json({
 			...snapshot,
 			role: caller.role,
-			lastActionId: await lastActionId(db, caller, snapshot.revision),
+			lastActionId: lastAction?.id ?? null,
 			serverTime: now(),
 		});
 	});

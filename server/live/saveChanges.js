@@ -1,4 +1,4 @@
-import { changedFields, findById } from "@porchlight/domain/lists.js";
+import { changedFields, findById, mapValues } from "@porchlight/domain/lists.js";
 import { COLLECTIONS } from "@porchlight/domain/snapshot.js";
 import { hourOfParty } from "@porchlight/domain/stats.js";
 import { foldCase } from "@porchlight/domain/text.js";
@@ -13,8 +13,10 @@ import {
 	shifts,
 	tables,
 } from "../database/schema.js";
+import { param, prepared, preparedInsert } from "../database/transactions.js";
 
 const STORED_IN = { rooms, tables, servers, shifts, parties, messages };
+const INSERTS = mapValues(STORED_IN, preparedInsert);
 
 // The columns that only the server needs, for a row that was `old` before, or is new.
 const BOOKKEEPING = {
@@ -23,7 +25,7 @@ const BOOKKEEPING = {
 		filed: false,
 		...(!old && hourOfParty(party, timeZone)),
 	}),
-	messages: (message) => message.status === "queued" && { claimedAt: null },
+	messages: (message, old) => (!old || message.status === "queued") && { claimedAt: null },
 };
 
 const rowsOf = (table, { id }, ids) => and(eq(table.restaurantId, id), inArray(table.id, ids));
@@ -44,29 +46,39 @@ async function releaseOldLabels(tx, before, written = []) {
 async function saveRows(tx, before, name, rows) {
 	const { restaurant } = before;
 	const table = STORED_IN[name];
-	const added = [];
 	for (const row of rows) {
 		const old = findById(before[name], row.id);
 		const changed = changedFields(old ?? {}, row);
 		const values = { ...changed, ...BOOKKEEPING[name]?.(row, old, restaurant) };
-		if (!old) added.push({ ...values, restaurantId: restaurant.id });
+		if (!old) await INSERTS[name](tx, { ...values, restaurantId: restaurant.id });
 		else if (Object.keys(changed).length)
 			await tx
 				.update(table)
 				.set(values)
 				.where(rowsOf(table, restaurant, [row.id]));
 	}
-	if (added.length) await tx.insert(table).values(added);
 }
 
-async function countParties(tx, before, { month, partiesAdded }, deviceId) {
-	const added = partiesAdded - before.usage.partiesAdded;
-	if (added === 0) return;
-	await tx
+const countParties = prepared((tx) =>
+	tx
 		.insert(monthlyUsage)
-		.values({ restaurantId: before.restaurant.id, month, deviceId, partiesAdded: added })
-		.onDuplicateKeyUpdate({ set: { partiesAdded: sql`${monthlyUsage.partiesAdded} + ${added}` } });
-}
+		.values({
+			restaurantId: param("restaurantId"),
+			month: param("month"),
+			deviceId: param("deviceId"),
+			partiesAdded: param("added"),
+		})
+		.onDuplicateKeyUpdate({
+			set: { partiesAdded: sql`${monthlyUsage.partiesAdded} + ${param("added")}` },
+		}),
+);
+
+const setRevision = prepared((tx) =>
+	tx
+		.update(restaurants)
+		.set({ revision: param("revision") })
+		.where(eq(restaurants.id, param("restaurantId"))),
+);
 
 /** Writes what a rule changed in `before`, as the restaurant's next revision. */
 export async function saveChanges(tx, before, changes, { revision, deviceId }) {
@@ -79,9 +91,11 @@ export async function saveChanges(tx, before, changes, { revision, deviceId }) {
 	for (const name of COLLECTIONS) {
 		if (changes[name]) await saveRows(tx, before, name, changes[name]);
 	}
-	if (changes.usage) await countParties(tx, before, changes.usage, deviceId);
-	await tx
-		.update(restaurants)
-		.set({ ...changes.restaurant, revision })
-		.where(eq(restaurants.id, before.restaurant.id));
+	const restaurantId = before.restaurant.id;
+	const { restaurant, usage = before.usage } = changes;
+	const added = usage.partiesAdded - before.usage.partiesAdded;
+	if (added) await countParties(tx, { restaurantId, month: usage.month, deviceId, added });
+	if (restaurant)
+		await tx.update(restaurants).set(restaurant).where(eq(restaurants.id, restaurantId));
+	await setRevision(tx, { restaurantId, revision });
 }

@@ -5,6 +5,7 @@ import { SendFailure } from "./sendFailure.js";
 
 const TIMEOUT_MS = 10_000;
 const LONGEST_PAUSE_SECONDS = 60;
+const NEVER_CONNECTED = ["ECONNREFUSED", "ENOTFOUND", "EAI_AGAIN"];
 
 const ENCODINGS = {
 	json: (fields) => ({ method: "post", data: fields }),
@@ -12,13 +13,15 @@ const ENCODINGS = {
 	query: (fields) => ({ method: "get", params: new URLSearchParams(fields) }),
 };
 
-function toFailure({ response }) {
+function toFailure({ response, code }) {
 	if (response?.status === 429) {
 		const seconds = Math.min(Number(response.headers["retry-after"]) || 1, LONGEST_PAUSE_SECONDS);
 		return new SendFailure("rejected", { retryAfterMs: seconds * 1000 });
 	}
 	// After a timeout or a 5xx the text may have gone out all the same.
-	return new SendFailure(response?.status < 500 ? "rejected" : "unconfirmed");
+	return new SendFailure(
+		response?.status < 500 || NEVER_CONNECTED.includes(code) ? "rejected" : "unconfirmed",
+	);
 }
 
 /** The SmsGateway for any provider that takes one HTTP request a text. Settings give its shape. */

@@ -3,9 +3,8 @@ import { isStale } from "@porchlight/domain/messages.js";
 import { setOptedOut } from "@porchlight/domain/rules/guests.js";
 import { recordDelivery } from "@porchlight/domain/rules/messages.js";
 import { shiftTime } from "@porchlight/domain/time.js";
-import { and, eq, getTableColumns, isNull, lt, notInArray } from "drizzle-orm";
-import { messages, parties } from "../database/schema.js";
 import { startJob } from "../job.js";
+import { claim, releaseClaim, selectClaimedBefore, selectUnclaimed } from "./outboxQueries.js";
 import { applyReports } from "./reports.js";
 import { SendFailure } from "./sendFailure.js";
 
@@ -14,8 +13,6 @@ const SWEEP_EVERY_MS = 5000;
 // Well past the gateway's timeout, so that only a send which died with its process is this old.
 const CLAIM_LIFETIME_MS = 30_000;
 
-const isQueued = eq(messages.status, "queued");
-
 /** Sends queued texts, each at most once, and each party's in order. */
 export function startOutbox(services) {
 	const { db, live, sendText, logger, now } = services;
@@ -23,24 +20,16 @@ export function startOutbox(services) {
 	const stopping = new AbortController();
 
 	const record = (text, outcome) =>
-		live.write(text.restaurantId, recordDelivery, { messageId: text.id, ...outcome });
-
-	async function setClaim(text, claimedAt, condition) {
-		const isThisText = and(
-			eq(messages.restaurantId, text.restaurantId),
-			eq(messages.id, text.id),
-			eq(messages.at, text.at),
-		);
-		const [{ affectedRows }] = await db
-			.update(messages)
-			.set({ claimedAt })
-			.where(and(isThisText, isQueued, condition));
-		return affectedRows === 1;
-	}
+		live.write(text.restaurantId, recordDelivery, {
+			messageId: text.id,
+			partyId: text.partyId,
+			queuedAt: text.at,
+			...outcome,
+		});
 
 	async function handleFailure(text, { failure, retryAfterMs }) {
 		if (retryAfterMs) {
-			await setClaim(text, null);
+			await releaseClaim(db, text);
 			return pause(retryAfterMs, undefined, { signal: stopping.signal }).catch(() => {});
 		}
 		if (failure === "optedOut")
@@ -50,7 +39,8 @@ export function startOutbox(services) {
 
 	async function deliver(text) {
 		const snapshot = await live.read(text.restaurantId);
-		if (!(await setClaim(text, now(), isNull(messages.claimedAt)))) return;
+		const [{ affectedRows }] = await claim(db, { ...text, now: now() });
+		if (!affectedRows) return;
 		try {
 			if (isStale(text, now())) throw new SendFailure("stale");
 			const providerId = await sendText(snapshot, text.phone, text.body);
@@ -72,32 +62,17 @@ export function startOutbox(services) {
 	}
 
 	async function startDueSends() {
-		const due = await db
-			.select({ ...getTableColumns(messages), phone: parties.phone })
-			.from(messages)
-			.innerJoin(
-				parties,
-				and(eq(parties.restaurantId, messages.restaurantId), eq(parties.id, messages.partyId)),
-			)
-			.where(
-				and(
-					isQueued,
-					isNull(messages.claimedAt),
-					notInArray(messages.partyId, [...sendingTo.keys()]),
-				),
-			)
-			.orderBy(messages.at)
-			.limit(SENDS_AT_ONCE - sendingTo.size);
+		const due = await selectUnclaimed(db, {
+			busyPartyIds: [...sendingTo.keys()].join(),
+			limit: SENDS_AT_ONCE - sendingTo.size,
+		});
 		for (const text of due) {
 			if (!sendingTo.has(text.partyId)) sendingTo.set(text.partyId, deliverAndGoOn(text));
 		}
 	}
 
 	async function failAbandonedSends() {
-		const abandoned = await db
-			.select()
-			.from(messages)
-			.where(and(isQueued, lt(messages.claimedAt, shiftTime(now(), -CLAIM_LIFETIME_MS))));
+		const abandoned = await selectClaimedBefore(db, { time: shiftTime(now(), -CLAIM_LIFETIME_MS) });
 		for (const text of abandoned) await record(text, { status: "failed", failure: "unconfirmed" });
 	}
 

@@ -8,6 +8,7 @@ import { bearerToken } from "../http/guards.js";
 import { bodyLimit } from "../http/input.js";
 import { isSameSecret } from "../secrets.js";
 import { receiveText } from "./inbound.js";
+import { isTextable } from "./reach.js";
 import { receiveReport } from "./reports.js";
 
 // Ten joined segments, which is as long as carriers pass on.
@@ -41,11 +42,16 @@ export function webhookRoutes(services) {
 		throw new Refusal("wrong_secret", "This webhook needs its secret.");
 	}
 
-	// Gateways give the sender in international form, often without its plus, or else as a local number.
+	// With no plus, 2015550143 could be in New Jersey or in Egypt. It is where our texts go.
 	function senderOf(from) {
+		const readings = [
+			readPhone(from.replace(/^\+?/, "+")),
+			readPhone(from, settings.SMS_COUNTRIES[0]),
+		]
+			.map((reading) => reading.phone)
+			.filter(Boolean);
 		const phone =
-			readPhone(from.replace(/^\+?/, "+")).phone ??
-			readPhone(from, settings.SMS_COUNTRIES[0]).phone;
+			readings.find((reading) => isTextable(reading, settings.SMS_COUNTRIES)) ?? readings[0];
 		if (!phone)
 			throw new Refusal(
 				"bad_input",

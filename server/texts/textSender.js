@@ -1,7 +1,7 @@
-import { isTextable } from "@porchlight/domain/phone.js";
 import { countSegments } from "@porchlight/domain/sms.js";
 import { localDate } from "@porchlight/domain/time.js";
 import { hasOptedOut } from "./optOuts.js";
+import { isTextable } from "./reach.js";
 import { SendFailure } from "./sendFailure.js";
 
 /** Every text passes here on its way to the gateway, so that opt-outs and caps hold for all of them. */

@@ -2,6 +2,10 @@ import { keepFresh, post, refresh } from "./live.js";
 
 const byId = (id) => document.getElementById(id);
 const [details, verify, size] = ["details", "verify", "size"].map(byId);
+// One for every try, so that trying again after a lost answer finds the place that was given.
+const partyId = [...crypto.getRandomValues(new Uint8Array(32))]
+	.map((byte) => (byte % 16).toString(16))
+	.join("");
 
 function showWait() {
 	byId("quote").textContent = JSON.parse(byId("wait").dataset.waits)[size.selectedIndex];
@@ -29,7 +33,7 @@ async function send(url) {
 	if (form.ariaBusy === "true") return undefined;
 	form.ariaBusy = true;
 	const typed = Object.fromEntries([...new FormData(details), ...new FormData(verify)]);
-	const answer = await post(url, { ...typed, size: Number(typed.size) });
+	const answer = await post(url, { ...typed, id: partyId, size: Number(typed.size) });
 	form.ariaBusy = false;
 	showError(form, answer.error);
 	return answer.error ? undefined : answer;

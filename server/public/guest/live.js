@@ -4,7 +4,7 @@ const liveParts = (page) => [...page.querySelectorAll("[data-live]")];
 const served = new Map(liveParts(document).map((part) => [part.id, part.outerHTML]));
 
 const request = (url, options) =>
-	fetch(url, { ...options, signal: AbortSignal.timeout(TIMEOUT_MS) });
+	fetch(url, { ...options, signal: AbortSignal.timeout?.(TIMEOUT_MS) });
 
 /** Fetches this page again and swaps in the parts that changed, so only the server draws them. */
 export async function refresh() {

@@ -275,3 +275,8 @@ dialog {
 dialog::backdrop {
 	background: #000a;
 }
+
+.qr svg {
+	display: block;
+	border-radius: 1rem;
+}
