@@ -43,12 +43,18 @@ const template = field.requiredText("the text", LIMITS.templateLength).refine(
 	}),
 );
 
+const withoutCancel = template.refine(
+	(text) => !/\bCANCEL\b/.test(text),
+	"Ask guests to reply N instead. Carriers take CANCEL as opting out of all texts.",
+);
+const FIRST_TEXT_NEEDS = [/\{\s*restaurant\s*\}/i, /\{\s*link\s*\}/i, /\bSTOP\b/];
+
 export const templates = record({
-	added: template.refine(
-		(text) => /\bstop\b/i.test(text),
-		"The first text has to mention STOP, so that guests can opt out.",
+	added: withoutCancel.refine(
+		(text) => FIRST_TEXT_NEEDS.every((part) => part.test(text)),
+		"The first text needs {restaurant}, {link} and the word STOP, so that guests can opt out.",
 	),
-	ready: template,
+	ready: withoutCancel,
 });
 
 export const restaurantEdit = setup
@@ -71,7 +77,11 @@ export const tableLayout = record({
 	rotation: field.number("The angle", -360, 720),
 });
 
-export const newTable = tableLayout.extend({ id, rotation: tableLayout.shape.rotation.default(0) });
+export const newTable = tableLayout.extend({
+	id,
+	shiftId: id.optional(),
+	rotation: tableLayout.shape.rotation.default(0),
+});
 
 export const tableRow = tableLayout
 	.pick({ label: true })
@@ -114,7 +124,7 @@ export const guestDetails = record({
 });
 // The page sends the name and size too, so that a mistake in them is caught before a code is spent.
 export const guestCodeRequest = guestDetails.partial({ name: true, size: true });
-export const guestJoin = guestDetails.merge(codeEntry);
+export const guestJoin = guestDetails.merge(codeEntry).extend({ id: id.min(32).optional() });
 
 export const serverEdit = named.extend({ active: flag }).partial();
 export const shiftEdit = record({

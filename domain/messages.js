@@ -2,7 +2,7 @@ import { LIMITS } from "./limits.js";
 import { HOUR, msBetween } from "./time.js";
 
 export const FAILURE_REASONS = {
-	rejected: "The text service refused it.",
+	rejected: "The text service didn't take it.",
 	undelivered: "It didn't reach the phone. Check the number.",
 	unconfirmed: "The text service didn't answer, so it may not have gone out.",
 	optedOut: "This phone has opted out of texts.",
@@ -16,7 +16,10 @@ export const FAILURE_REASONS = {
 export const isUnread = (message) => !message.read;
 export const isOutgoing = (message) => message.direction === "out";
 export const isStale = (message, now) => !!message.template && msBetween(message.at, now) > HOUR;
-export const canRetry = ({ status, failure }) => status === "failed" && failure !== "partyLimit";
+
+/** An automatic text has no point once its party has left the list. */
+export const canRetry = ({ status, failure, template }, party) =>
+	status === "failed" && failure !== "partyLimit" && !(template && party.closedAt);
 
 export const messagesOf = ({ messages }, partyId) =>
 	messages.filter((message) => message.partyId === partyId);

@@ -1,10 +1,8 @@
-import { AsYouType, getCountries, parsePhoneNumberFromString } from "libphonenumber-js/max";
+import { AsYouType, getCountries, parsePhoneNumberFromString } from "libphonenumber-js/min";
 import { Refusal } from "./refusal.js";
 import { tidyLine } from "./text.js";
 
 export const COUNTRIES = getCountries();
-
-const TEXTABLE_TYPES = ["MOBILE", "FIXED_LINE_OR_MOBILE", "VOIP"];
 
 const tidyPhone = (text) =>
 	tidyLine(text).normalize("NFKC").replace(/^tel:/i, "").replace(/^\(\+/, "+(");
@@ -36,9 +34,3 @@ export function formatPhone(phone, country) {
 }
 
 export const formatPartialPhone = (text, country) => new AsYouType(country).input(tidyPhone(text));
-
-/** By country and type, because +1 also covers premium-rate and Caribbean numbers. */
-export function isTextable(phone, countries) {
-	const number = parsePhoneNumberFromString(phone);
-	return countries.includes(number.country) && TEXTABLE_TYPES.includes(number.getType());
-}

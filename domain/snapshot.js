@@ -46,12 +46,15 @@ export const emptyCollections = () => Object.fromEntries(COLLECTIONS.map((name) 
 /** The snapshot without what has aged out of it by `now`. */
 export function asOf(snapshot, now) {
 	const [partiesFrom, shiftsFrom] = [doneListStart(now), recentShiftsStart(now)];
-	const parties = snapshot.parties.filter(({ closedAt }) => !closedAt || closedAt >= partiesFrom);
-	const partyIds = new Set(parties.map(byId));
+	const gone = new Set(
+		snapshot.parties.filter(({ closedAt }) => closedAt && closedAt < partiesFrom).map(byId),
+	);
+	const without = (rows, partyIdOf) =>
+		gone.size ? rows.filter((row) => !gone.has(partyIdOf(row))) : rows;
 	return {
 		...snapshot,
-		parties,
-		messages: snapshot.messages.filter((message) => partyIds.has(message.partyId)),
+		parties: without(snapshot.parties, byId),
+		messages: without(snapshot.messages, (message) => message.partyId),
 		shifts: snapshot.shifts.filter(({ endAt }) => !endAt || endAt >= shiftsFrom),
 		usage: currentUsage(snapshot, now),
 	};

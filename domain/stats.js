@@ -5,6 +5,9 @@ import { calendarDay, inZone, localDate } from "./time.js";
 
 export const REPORT_RANGES = [7, 30, 90];
 
+// Waits are tallied, and reported, in tenths of a minute.
+const TENTHS = 10;
+
 /** A party is filed under the local date and hour at which it was added. */
 export const hourOfParty = ({ createdAt }, timeZone) => ({
 	date: localDate(createdAt, timeZone),
@@ -25,18 +28,17 @@ export function datesOfRange(days, now, timeZone) {
 const withWaits = (counts, totalWaitMin, waitTally) => ({
 	...counts,
 	avgWaitMin: counts.seated ? totalWaitMin / counts.seated : null,
-	medianWaitMin: medianOf(waitTally),
+	medianWaitMin: counts.seated ? medianOf(waitTally) / TENTHS : null,
 	waitTally,
 });
 
-/** Waits are tallied to the nearest minute, which keeps an hour small however busy it was. */
 export function summariseParties(parties) {
 	const waits = parties.filter(isSeated).map(waitMinutes);
 	const noShows = parties.filter((party) => party.status === "noshow").length;
 	return withWaits(
 		{ parties: parties.length, seated: waits.length, noShows },
 		sumOf(waits, (wait) => wait),
-		tallyOf(waits.map(Math.round)),
+		tallyOf(waits.map((wait) => Math.round(wait * TENTHS))),
 	);
 }
 
@@ -49,7 +51,7 @@ export function addSummaries(summaries) {
 	);
 }
 
-const toTenths = (minutes) => (minutes === null ? null : Math.round(minutes * 10) / 10);
+const toTenths = (minutes) => (minutes === null ? null : Math.round(minutes * TENTHS) / TENTHS);
 
 function figuresOf(hours = []) {
 	const { waitTally, avgWaitMin, ...figures } = addSummaries(hours);

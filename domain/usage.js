@@ -20,3 +20,5 @@ export function usageLevel({ partiesAdded, limit }) {
 	if (limit === null || partiesAdded < NEAR_LIMIT) return "fine";
 	return partiesAdded >= limit ? "full" : "near";
 }
+
+export const isAtLimit = (snapshot, now) => usageLevel(currentUsage(snapshot, now)) === "full";

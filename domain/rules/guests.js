@@ -2,7 +2,7 @@ import { LIMITS } from "../limits.js";
 import { isOpen, openParties, openPartyWithPhone } from "../parties.js";
 import { Refusal } from "../refusal.js";
 import { requireRow } from "../snapshot.js";
-import { currentUsage, usageLevel } from "../usage.js";
+import { isAtLimit } from "../usage.js";
 import { addParty, removed } from "./parties.js";
 
 // What guests do, from the guest page or by text. Only the server runs these.
@@ -14,18 +14,16 @@ export function joinRefusal(snapshot, now) {
 	if (!remoteJoinEnabled) {
 		return new Refusal("remote_join_off", "This list can't be joined online; please see the host.");
 	}
-	const full =
-		usageLevel(currentUsage(snapshot, now)) === "full" ||
-		openParties(snapshot).length >= LIMITS.openParties;
+	const full = isAtLimit(snapshot, now) || openParties(snapshot).length >= LIMITS.openParties;
 	return full ? new Refusal("list_full", "List is full online; please see the host.") : undefined;
 }
 
 /** A phone that is on the list already keeps the place that it has. */
-export function joinList(snapshot, { name, size, phone }, context) {
+export function joinList(snapshot, { id, name, size, phone }, context) {
 	if (openPartyWithPhone(snapshot, phone)) return {};
 	const refusal = joinRefusal(snapshot, context.now);
 	if (refusal) throw refusal;
-	return addParty(snapshot, { id: context.id, name, size, phone, source: "remote" }, context);
+	return addParty(snapshot, { id: id ?? context.id, name, size, phone, source: "remote" }, context);
 }
 
 function partiesAfter(party, intent, at) {

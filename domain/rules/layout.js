@@ -2,6 +2,7 @@ import { keepInRoom, wrapAngle } from "../floor/geometry.js";
 import { LIMITS } from "../limits.js";
 import { findById } from "../lists.js";
 import { Refusal } from "../refusal.js";
+import { isRunning } from "../shifts.js";
 import { requireRow, requireUnusedId, requireWithinLimit } from "../snapshot.js";
 import { describeState, isFree, NOBODY_SEATED } from "../tables.js";
 import { foldCase } from "../text.js";
@@ -28,16 +29,25 @@ function requireUniqueLabels(rooms, untouched, written) {
 	}
 }
 
+/** A table that is added with a `shiftId`, as by undoing its deletion, joins that section. */
+const sectionsAfter = (shifts, add, remove) =>
+	shifts.filter(isRunning).flatMap((shift) => {
+		const kept = shift.tableIds.filter((id) => !remove.includes(id));
+		const joining = add.filter((table) => table.shiftId === shift.id).map((table) => table.id);
+		return kept.length < shift.tableIds.length || joining.length
+			? { ...shift, tableIds: [...kept, ...joining] }
+			: [];
+	});
+
 /** Adds, edits and deletes as one, all or none. It never touches a table's state, party or timer. */
 export function arrangeTables({ rooms, tables, shifts }, { add = [], edit = [], remove = [] }) {
 	const reason = reasonToKeep(remove.map((id) => requireRow(tables, id, "table")));
 	if (reason) throw new Refusal("table_in_use", reason);
-	const stays = (id) => !remove.includes(id);
-	const kept = tables.filter((table) => stays(table.id));
+	const kept = tables.filter((table) => !remove.includes(table.id));
 	requireWithinLimit(kept.length + add.length, LIMITS.tables, "tables");
 
 	const drafts = new Map();
-	for (const table of add) {
+	for (const { shiftId, ...table } of add) {
 		requireUnusedId([...tables, ...drafts.values()], table.id);
 		drafts.set(table.id, { ...table, ...NOBODY_SEATED, state: "open", stateAt: null });
 	}
@@ -59,9 +69,7 @@ export function arrangeTables({ rooms, tables, shifts }, { add = [], edit = [], 
 	return {
 		tables: written,
 		deleted: { tables: remove },
-		shifts: shifts
-			.filter((shift) => !shift.tableIds.every(stays))
-			.map((shift) => ({ ...shift, tableIds: shift.tableIds.filter(stays) })),
+		shifts: sectionsAfter(shifts, add, remove),
 	};
 }
 

@@ -57,8 +57,9 @@ export function sendMessage(snapshot, { id, partyId, body }, { at }) {
 
 export function retryMessage(snapshot, args, context) {
 	const message = requireRow(snapshot.messages, args.messageId, "text");
-	if (!canRetry(message)) throw new Refusal("not_retryable", "That text can't be sent again.");
 	const party = requireTextableParty(snapshot, message.partyId);
+	if (!canRetry(message, party))
+		throw new Refusal("not_retryable", "That text can't be sent again.");
 	// Filled in afresh, because a corrected number has a new link.
 	const template = snapshot.restaurant.templates[message.template];
 	const body = template ? fillTemplate(template, snapshot, party) : message.body;
@@ -83,9 +84,13 @@ export const threadAsSeen = (snapshot, { partyId }) => ({
 });
 
 /** Reports come repeated and out of order, so they only ever move a text's status forward. */
-export function recordDelivery({ messages }, { messageId, status, failure = null, providerId }) {
+export function recordDelivery(
+	{ messages },
+	{ messageId, queuedAt, status, failure = null, providerId },
+) {
 	const message = findById(messages, messageId);
-	if (!message) return {};
+	// A text that has been queued again since is waiting for an outcome of its own.
+	if (!message || (queuedAt && queuedAt !== message.at)) return {};
 	const isNews = STATUSES_IN_ORDER.indexOf(status) > STATUSES_IN_ORDER.indexOf(message.status);
 	if (!isNews) return {};
 	return {

@@ -1,5 +1,5 @@
 import { LIMITS } from "../limits.js";
-import { isOpen, isSeated, openParties } from "../parties.js";
+import { isOpen, isSeated, openParties, REMOVED_STATUSES } from "../parties.js";
 import { requirePhone } from "../phone.js";
 import { quoteFor } from "../quote.js";
 import { Refusal } from "../refusal.js";
@@ -7,16 +7,21 @@ import { withdrawSeating } from "../shifts.js";
 import { requireRow, requireUnusedId, requireWithinLimit } from "../snapshot.js";
 import { tableHolding, vacated } from "../tables.js";
 import { laterOf } from "../time.js";
-import { currentUsage, usageLevel } from "../usage.js";
+import { currentUsage, isAtLimit } from "../usage.js";
 import { automaticTexts, withdrawQueuedTexts } from "./messages.js";
 
+const NOT_NOTIFIED = { status: "waiting", notifiedAt: null, confirmedAt: null };
 const NOT_CLOSED = { seatedAt: null, tableId: null, shiftId: null, closedAt: null };
+
+function closedAlready(party) {
+	const fate = isSeated(party) ? "is already seated" : "has already left the list";
+	return new Refusal("party_closed", `${party.name} ${fate}.`);
+}
 
 export function requireOpenParty({ parties }, partyId) {
 	const party = requireRow(parties, partyId, "party");
-	if (isOpen(party)) return party;
-	const fate = isSeated(party) ? "is already seated" : "has already left the list";
-	throw new Refusal("party_closed", `${party.name} ${fate}.`);
+	if (!isOpen(party)) throw closedAlready(party);
+	return party;
 }
 
 function requireRoomOnList(snapshot) {
@@ -25,7 +30,7 @@ function requireRoomOnList(snapshot) {
 
 function countParty(snapshot, now) {
 	const usage = currentUsage(snapshot, now);
-	if (usageLevel(usage) === "full") {
+	if (isAtLimit(snapshot, now)) {
 		throw new Refusal(
 			"monthly_limit",
 			`This month's ${usage.limit} free parties are used. Upgrade to add more.`,
@@ -53,11 +58,9 @@ export function addParty(snapshot, args, context) {
 		size,
 		notes,
 		source,
-		status: "waiting",
 		quotedMin: args.quotedMin ?? quoteFor(snapshot, size, context.at),
 		createdAt: context.at,
-		notifiedAt: null,
-		confirmedAt: null,
+		...NOT_NOTIFIED,
 		...NOT_CLOSED,
 		...reachableAt(phone, context),
 	};
@@ -75,7 +78,8 @@ export function editParty(snapshot, args, context) {
 		typedPhone === undefined ? edited.phone : requirePhone(typedPhone, snapshot.restaurant.country);
 	if (phone === edited.phone) return { parties: [edited] };
 
-	const party = { ...edited, ...reachableAt(phone, context) };
+	// Whatever was sent to the old number, or came from it, had nothing to do with this guest.
+	const party = { ...edited, ...(edited.phone && NOT_NOTIFIED), ...reachableAt(phone, context) };
 	return {
 		parties: [party],
 		messages: [
@@ -100,7 +104,11 @@ export const removed = (party, status, at) => ({
 	closedAt: laterOf(at, party.createdAt),
 });
 
-export function removeParty(snapshot, { partyId, status }, { at }) {
+export function removeParty(snapshot, { partyId, status }, { at, waited }) {
+	const party = requireRow(snapshot.parties, partyId, "party");
+	// Housekeeping or another tablet may have removed it since, but this host knew why it left.
+	if (waited && REMOVED_STATUSES.includes(party.status))
+		return { parties: [{ ...party, ...(party.closedAt > at && { status }) }] };
 	return { parties: [removed(requireOpenParty(snapshot, partyId), status, at)] };
 }
 
@@ -109,9 +117,10 @@ function statusBeforeClosing({ confirmedAt, notifiedAt }) {
 	return notifiedAt ? "notified" : "waiting";
 }
 
-export function restoreParty(snapshot, { partyId }, { at }) {
+export function restoreParty(snapshot, { partyId }, { at, waited }) {
 	const party = requireRow(snapshot.parties, partyId, "party");
 	if (isOpen(party)) throw new Refusal("party_open", `${party.name} is already on the list.`);
+	if (waited && party.closedAt > at) throw closedAlready(party);
 	requireRoomOnList(snapshot);
 	const table = tableHolding(snapshot, partyId);
 	return {

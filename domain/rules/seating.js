@@ -46,49 +46,61 @@ function placeParty(snapshot, party, args, context) {
 	};
 }
 
-function whatChangedMeanwhile(snapshot, party, table, context) {
-	if (!table) return "That table has been deleted. The party stays seated.";
-	if (!winsTable(table, context)) {
-		return `Another device changed ${table.label} later, and the map shows that. The party stays seated.`;
-	}
-	if (!isFree(table) && table.currentPartyId !== party.id) {
-		return `Another device had ${table.label} in use. The map now shows this party there.`;
-	}
+/** What a host who seated guests offline should be told about their table, if anything. */
+export function tableNotice(table, partyId, context) {
+	if (!table) return "That table has been deleted. The guests still count as seated.";
+	if (!winsTable(table, context))
+		return `Another device changed it later, so ${describeState(table)}.`;
+	if (isFree(table) || (partyId && table.currentPartyId === partyId)) return undefined;
+	return `Another device had ${table.label} in use. The map now shows these guests there.`;
+}
+
+function partyNotice(snapshot, party, table, override) {
 	if (!isOpen(party) && !isSeated(party))
 		return "The party had been taken off the list. It is seated now.";
-	return undefined;
+	return override ? undefined : warningsForParty(snapshot, table, party)[0]?.message;
 }
 
 // A party that was seated offline really is sitting, so nothing that happened since refuses it.
 function placeAfterWaiting(snapshot, party, args, context) {
-	if (isSeated(party) && party.seatedAt > context.at) {
-		const seatedAt = laterOf(context.at, party.createdAt);
+	if (
+		isSeated(party) &&
+		laterOf(party.seatedAt, tableHolding(snapshot, party.id)?.stateAt) > context.at
+	) {
+		const [seatedAt] = [party.seatedAt, laterOf(context.at, party.createdAt)].sort();
 		return {
 			parties: [{ ...party, seatedAt, closedAt: seatedAt }],
-			notice: "Another device seated this party later, and the map shows that.",
+			notice: "Another device placed this party later, and the map shows that.",
 		};
 	}
 	const table = findById(snapshot.tables, args.tableId);
 	const notice =
-		whatChangedMeanwhile(snapshot, party, table, context) ??
-		(args.override ? undefined : warningsForParty(snapshot, table, party)[0]?.message);
+		tableNotice(table, party.id, context) ?? partyNotice(snapshot, party, table, args.override);
 	return { ...placeParty(snapshot, party, args, context), notice };
 }
 
-const placing = (requireReady) => (snapshot, args, context) => {
-	const party = requireRow(snapshot.parties, args.partyId, "party");
-	if (context.waited) return placeAfterWaiting(snapshot, party, args, context);
-	requireReady(snapshot, party);
+function placeNow(snapshot, party, args, context) {
 	const table = requireRow(snapshot.tables, args.tableId, "table");
 	requireSeatable(table, warningsForParty(snapshot, table, party), args.override);
 	return placeParty(snapshot, party, args, context);
-};
+}
 
-export const seatParty = placing((snapshot, party) => requireOpenParty(snapshot, party.id));
+export function seatParty(snapshot, args, context) {
+	return context.waited
+		? placeAfterWaiting(
+				snapshot,
+				requireRow(snapshot.parties, args.partyId, "party"),
+				args,
+				context,
+			)
+		: placeNow(snapshot, requireOpenParty(snapshot, args.partyId), args, context);
+}
 
-export const moveParty = placing((_snapshot, party) => {
+export function moveParty(snapshot, args, context) {
+	const party = requireRow(snapshot.parties, args.partyId, "party");
 	if (!isSeated(party)) throw new Refusal("party_not_seated", `${party.name} isn't seated.`);
-});
+	return (context.waited ? placeAfterWaiting : placeNow)(snapshot, party, args, context);
+}
 
 export const seatingAsSeen = (snapshot, { tableId }) => ({
 	shiftId: shiftOwning(snapshot, tableId)?.id ?? null,

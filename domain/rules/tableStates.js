@@ -11,7 +11,7 @@ import {
 	winsTable,
 } from "../tables.js";
 import { laterOf } from "../time.js";
-import { requireSeatable, seatingAsSeen } from "./seating.js";
+import { requireSeatable, seatingAsSeen, tableNotice } from "./seating.js";
 
 function walkIns({ guestCount, seatedAt }, at) {
 	if (!guestCount) throw new Refusal("bad_input", "Say how many guests sat down.", "guestCount");
@@ -52,18 +52,19 @@ function shiftsAfter(snapshot, args, { guestCount, seatedAt }, context) {
 
 /** "Seated" here is for guests who did not wait. `undoes` names the action that seated them. */
 export function setTableState(snapshot, args, context) {
-	const table = requireRow(snapshot.tables, args.tableId, "table");
+	// Like a party, guests who were seated offline count for their server even if the table is gone.
+	const wereSeatedOffline = context.waited && args.state === "seated";
+	const table = (wereSeatedOffline ? findById : requireRow)(snapshot.tables, args.tableId, "table");
 	const guests = guestsAfter(snapshot, table, args, context);
 	if (!context.waited) requireAllowed(snapshot, table, args);
-	const shifts = shiftsAfter(snapshot, args, guests, context);
-	if (winsTable(table, context)) {
-		const stateAt = laterOf(context.at, table.stateAt);
-		return { shifts, tables: [{ ...table, ...guests, state: args.state, stateAt }] };
-	}
-	const agree = table.state === args.state && args.state !== "seated";
+	const wins = table && winsTable(table, context);
+	const isWorthTelling = wereSeatedOffline || (!wins && table.state !== args.state);
 	return {
-		shifts,
-		notice: agree ? undefined : `Another device changed it later, so ${describeState(table)}.`,
+		tables: wins
+			? [{ ...table, ...guests, state: args.state, stateAt: laterOf(context.at, table.stateAt) }]
+			: [],
+		shifts: shiftsAfter(snapshot, args, guests, context),
+		notice: isWorthTelling ? tableNotice(table, null, context) : undefined,
 	};
 }
 

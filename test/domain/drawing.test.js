@@ -4,6 +4,7 @@ import { labelDispenser, nextLabel } from "@porchlight/domain/floor/labels.js";
 import { overlappingIds } from "@porchlight/domain/floor/overlap.js";
 import { layOutRow, placeCopies, placeInFreeSpot } from "@porchlight/domain/floor/placement.js";
 import { PRESETS } from "@porchlight/domain/floor/presets.js";
+import { reversed, stepFor, toBatch } from "@porchlight/domain/floor/steps.js";
 import fc from "fast-check";
 import { anEvening } from "../support/evening.js";
 import { aTable } from "../support/staff.js";
@@ -75,6 +76,15 @@ test("aligning and spacing go by the tables' edges", () => {
 	];
 	expect(align(tables, "y", 1).map(({ y }) => y)).toEqual([260, 300, 260]);
 	expect(spaceEvenly(tables, "x").map(({ x }) => x)).toEqual([100, 450, 900]);
+});
+
+test("undoing a table's deletion returns it to its section", () => {
+	const evening = anEvening();
+	evening.startShift("Ana", ["T1"]);
+	const before = evening.snapshot;
+	const step = stepFor(before, [], before.tables);
+	for (const each of [step, reversed(step)]) evening.act("arrangeTables", toBatch(each));
+	expect(evening.snapshot).toEqual(before);
 });
 
 test("rooms keep an unbroken order, and the limits refuse", () => {

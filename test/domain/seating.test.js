@@ -1,3 +1,4 @@
+import { closeForgotten } from "@porchlight/domain/rules/housekeeping.js";
 import { capacityLevel, seatCount, seatedGuests, TABLE_STATES } from "@porchlight/domain/tables.js";
 import { anEvening } from "../support/evening.js";
 
@@ -113,6 +114,41 @@ test("an edit never changes a table's state, party or timer, and a table in use 
 });
 
 describe("after waiting offline", () => {
+	test("an undo does not unseat a party that another tablet seated later", () => {
+		const undo = evening.tapOffline("restoreParty", { partyId: "Sam" });
+		evening.pass(5);
+		evening.seat("Sam", "T1");
+		expect(undo).toThrow("Sam is already seated.");
+	});
+
+	test("a move gives way to a later one", () => {
+		evening.seat("Sam", "T1");
+		evening.pass(1);
+		const move = evening.tapOffline("moveParty", { partyId: "Sam", tableId: "T2" });
+		evening.pass(5);
+		evening.act("moveParty", { partyId: "Sam", tableId: "T3" });
+		expect(move().notice).toContain("placed this party later");
+		expect([evening.party("Sam").tableId, evening.table("T2").state]).toEqual(["T3", "open"]);
+	});
+
+	test("a no-show counts though the party was cancelled later", () => {
+		const noShow = evening.tapOffline("removeParty", { partyId: "Sam", status: "noshow" });
+		evening.pass(12 * 60);
+		evening.run(closeForgotten);
+		expect(noShow().parties).toMatchObject([{ status: "noshow" }]);
+	});
+
+	test("walk-ins count for their server though the table was deleted", () => {
+		const seat = evening.tapOffline("setTableState", {
+			tableId: "T1",
+			state: "seated",
+			guestCount: 2,
+		});
+		evening.act("deleteTable", { tableId: "T1" });
+		expect(seat().notice).toContain("deleted");
+		expect(guestsOf("Ana")).toEqual([2]);
+	});
+
 	test.each([[[0, 1, 2]], [[2, 1, 0]], [[1, 2, 0]], [[2, 0, 1]]])(
 		"the last tap wins when they arrive in the order %j",
 		(order) => {
@@ -147,7 +183,7 @@ describe("after waiting offline", () => {
 		[
 			"the table was won by a later write",
 			() => evening.setState("T1", "blocked"),
-			"changed T1 later",
+			"later, so T1 is blocked",
 		],
 	])(
 		"a party stays seated, for the server that the host saw, though %s",

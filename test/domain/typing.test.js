@@ -68,6 +68,13 @@ test("the default templates pass their own rules, fit the GSM alphabet and never
 	expect([isGsm(both), /cancel/i.test(both)]).toEqual([true, false]);
 });
 
+test.each([
+	["{restaurant}: please stop by. {link}", "the word STOP"],
+	["{restaurant}: {link} Reply CANCEL to leave, STOP to opt out.", "reply N instead"],
+])("the first text %s is refused", (added, reason) => {
+	expect(() => parseInput(input.templates, { ...DEFAULT_TEMPLATES, added })).toThrow(reason);
+});
+
 test("a template with an unknown placeholder is refused by that placeholder's name", () => {
 	expect(() =>
 		parseInput(input.templates, { ...DEFAULT_TEMPLATES, ready: "Hi { Name }, {tabel}" }),

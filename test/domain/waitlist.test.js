@@ -3,6 +3,7 @@ import { matchesSearch, partiesOnList, placeInLine } from "@porchlight/domain/pa
 import { quoteFor } from "@porchlight/domain/quote.js";
 import { intentOf } from "@porchlight/domain/replies.js";
 import { receiveReply } from "@porchlight/domain/rules/guests.js";
+import { recordDelivery } from "@porchlight/domain/rules/messages.js";
 import { usageLevel } from "@porchlight/domain/usage.js";
 import { anEvening } from "../support/evening.js";
 import { SAM_PHONE } from "../support/staff.js";
@@ -29,6 +30,27 @@ describe("a party on the list", () => {
 		evening.pass(5);
 		notify();
 		expect(evening.party("Sam")).toMatchObject({ status: "confirmed", notifiedAt: evening.now });
+	});
+
+	test("correcting its number forgets what the wrong number answered", () => {
+		notify();
+		reply("yes?");
+		evening.act("editParty", { partyId: "Sam", phone: "202 555 0101" });
+		expect(evening.party("Sam")).toMatchObject({ status: "waiting", confirmedAt: null });
+	});
+
+	test("a text that was queued again ignores the outcome of its earlier try", () => {
+		const [{ id: messageId, at: queuedAt }] = evening.snapshot.messages;
+		evening.run(recordDelivery, { messageId, status: "failed" });
+		evening.act("retryMessage", { messageId });
+		evening.run(recordDelivery, { messageId, queuedAt, status: "sent" });
+		expect(evening.snapshot.messages).toMatchObject([{ status: "queued" }]);
+	});
+
+	test("its ready text cannot be retried once it has left", () => {
+		const { id } = evening.act("notifyParty", { partyId: "Sam", skipText: true });
+		reply("N");
+		expect(() => evening.act("retryMessage", { messageId: id })).toThrow("can't be sent again");
 	});
 
 	test("one with no phone is notified without a text", () => {
