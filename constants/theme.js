@@ -136,6 +136,7 @@ function buildTheme(scheme, textScale) {
 		color,
 		brand: BRAND,
 		target: 44,
+		listPane: { width: 410, borderRightWidth: 1, borderColor: color.hairline },
 		panel: {
 			borderWidth: 1,
 			borderColor: color.hairline,

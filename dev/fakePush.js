@@ -9,6 +9,8 @@ export const fakePush = {
 		return "dev-push-token";
 	},
 
+	clear: async () => usePushCount.setState(0, true),
+
 	async notify(deviceId, title, body) {
 		console.log("[push] notify", { deviceId, title, body });
 		usePushCount.setState((count) => count + 1, true);

@@ -12,7 +12,7 @@ function historyFor(sync) {
 
 	/** One queued write and one undo step. Throws the Refusal if a rule has one. */
 	function save(written, removed) {
-		const step = stepFor(allTables(), written.map(keepInRoom), removed);
+		const step = stepFor(sync.view(), written.map(keepInRoom), removed);
 		if (step.length > 0) {
 			apply(step);
 			useEditorStore.getState().remember(step);

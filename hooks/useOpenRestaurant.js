@@ -18,7 +18,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Opens a restaurant's sync for as long as the caller is mounted. `tell` must keep its identity. */
 export function useOpenRestaurant(restaurantId, tell) {
-	const { api } = useServices();
+	const { api, push } = useServices();
 	const queryClient = useQueryClient();
 	const [opened, setOpened] = useState(null);
 
@@ -56,9 +56,10 @@ export function useOpenRestaurant(restaurantId, tell) {
 			stopWatchingNetwork();
 			closeSheet();
 			hideRestaurantToasts();
+			push.clear();
 			sync.close();
 		};
-	}, [restaurantId, api, queryClient, tell]);
+	}, [restaurantId, api, push, queryClient, tell]);
 
 	return opened;
 }

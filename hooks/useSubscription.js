@@ -1,14 +1,18 @@
-import { currentUsage, usageLevel } from "@porchlight/domain/usage.js";
+import { HOUR, msBetween } from "@porchlight/domain/time.js";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { closeSheet } from "../stores/useSheetStore.js";
 import { showError, showToast } from "../stores/useToastStore.js";
-import { unlessRefused } from "./useAct.js";
-import { useRestaurant, useSync, useSyncState } from "./useRestaurant.js";
+import { useSync, useSyncState } from "./useRestaurant.js";
 import { useServices } from "./useServices.js";
+import { useRetry } from "./useSyncStatus.js";
 
 const keyFor = ({ restaurantId }) => [restaurantId, "subscription"];
-const overLimit = ({ entries }) =>
-	entries.filter((entry) => entry.refusal?.code === "monthly_limit");
+
+// Guests who were turned away longer ago have gone elsewhere. They stay among the changes to review.
+const overLimit = ({ entries, now }) =>
+	entries.filter(
+		({ refusal, at }) => refusal?.code === "monthly_limit" && msBetween(at, now) < HOUR,
+	);
 
 /** This device's own tier and expiry. */
 export function useSubscription() {
@@ -16,20 +20,18 @@ export function useSubscription() {
 	return useQuery({ queryKey: keyFor(useSync()), queryFn: billing.getStatus });
 }
 
-export const useIsAtLimit = () =>
-	useRestaurant((view, now) => usageLevel(currentUsage(view, now)) === "full");
-
 /** The parties that the monthly limit turned away, which wait to be added. */
 export const usePartiesOverLimit = () => useSyncState(overLimit);
 
 export function useSubscriptionActions() {
 	const { billing } = useServices();
 	const sync = useSync();
+	const retry = useRetry();
 	const queryClient = useQueryClient();
 
 	function addWaitingParties() {
 		closeSheet();
-		for (const { id } of overLimit(sync.store.getState())) unlessRefused(() => sync.retry(id));
+		for (const { id } of overLimit(sync.store.getState())) retry(id);
 	}
 
 	async function onSuccess(status) {

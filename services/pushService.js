@@ -24,6 +24,8 @@ export const devicePush = {
 		return granted ? `local:${newId()}` : null;
 	},
 
+	clear: () => Notifications.dismissAllNotificationsAsync(),
+
 	async notify(_deviceId, title, body) {
 		const { granted } = await Notifications.getPermissionsAsync();
 		if (!granted) return;

@@ -7,6 +7,11 @@ export const devicePush = {
 		return permission === "granted" ? `local:${newId()}` : null;
 	},
 
+	async clear() {
+		const worker = await navigator.serviceWorker?.getRegistration();
+		for (const notification of (await worker?.getNotifications?.()) ?? []) notification.close();
+	},
+
 	// Through the service worker, because browsers on tablets refuse `new Notification()`.
 	async notify(_deviceId, title, body) {
 		if (window.Notification?.permission !== "granted") return;

@@ -1,20 +1,25 @@
 import { create } from "zustand";
 
-const CLOSED = { sheet: null, onClose: undefined, unsaved: false, askingToDiscard: false };
-
 // There is one sheet at a time, because iOS cannot present a modal while another is leaving.
-export const useSheetStore = create(() => CLOSED);
+// `discard` is set while the host is being asked whether to give up what she typed.
+export const useSheetStore = create(() => ({ sheet: null, unsaved: false, modalShown: false }));
 
 export function openSheet(sheet, onClose) {
 	useSheetStore.getState().onClose?.();
-	useSheetStore.setState({ ...CLOSED, sheet, onClose });
+	useSheetStore.setState({
+		sheet,
+		onClose,
+		unsaved: false,
+		discard: undefined,
+		...(!sheet && { modalShown: false }),
+	});
 }
 
 export const closeSheet = () => openSheet(null);
 
-/** Like `openSheet`, unless that would lose something typed: then it asks about that instead. */
+/** Like `openSheet`, but it asks first if that would lose something typed. */
 export function replaceSheet(sheet) {
-	if (useSheetStore.getState().unsaved) useSheetStore.setState({ askingToDiscard: true });
+	if (useSheetStore.getState().unsaved) useSheetStore.setState({ discard: () => openSheet(sheet) });
 	else openSheet(sheet);
 }
 

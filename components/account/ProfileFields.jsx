@@ -2,10 +2,9 @@ import { LIMITS } from "@porchlight/domain/limits.js";
 import { QUOTE_STEP } from "@porchlight/domain/quote.js";
 import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import FieldPair from "../ui/FieldPair.jsx";
 import NumberField from "../ui/NumberField.jsx";
 import PickerField from "../ui/PickerField.jsx";
-import Stack from "../ui/Stack.jsx";
 import TextField from "../ui/TextField.jsx";
 import { COUNTRY_OPTIONS, timeZoneOptions } from "./places.js";
 
@@ -14,8 +13,14 @@ export default function ProfileFields({ form }) {
 	const timeZones = useMemo(() => timeZoneOptions(country), [country]);
 	return (
 		<>
-			<TextField form={form} name="name" label="Restaurant name" autoCapitalize="words" />
-			<Stack row wrap gap="lg" style={styles.pair}>
+			<TextField
+				form={form}
+				name="name"
+				label="Restaurant name"
+				onSubmitEditing={null}
+				autoCapitalize="words"
+			/>
+			<FieldPair minWidth={200}>
 				<NumberField
 					form={form}
 					name="capacity"
@@ -23,7 +28,6 @@ export default function ProfileFields({ form }) {
 					hint="The most guests you can seat."
 					min={1}
 					max={LIMITS.capacity}
-					style={styles.half}
 				/>
 				<NumberField
 					form={form}
@@ -33,9 +37,8 @@ export default function ProfileFields({ form }) {
 					min={0}
 					max={LIMITS.quoteMin}
 					step={QUOTE_STEP}
-					style={styles.half}
 				/>
-			</Stack>
+			</FieldPair>
 			<PickerField
 				form={form}
 				name="country"
@@ -53,8 +56,3 @@ export default function ProfileFields({ form }) {
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	pair: { alignItems: "flex-start" },
-	half: { flexGrow: 1, flexBasis: 200 },
-});

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useCheckedForm } from "../../hooks/useCheckedForm.js";
 import { closeSheet } from "../../stores/useSheetStore.js";
+import FieldPair from "../ui/FieldPair.jsx";
 import FormSheet from "../ui/FormSheet.jsx";
 import NumberField from "../ui/NumberField.jsx";
 import Pills from "../ui/Pills.jsx";
@@ -44,23 +45,10 @@ export default function RowSheet({ label, onAdd }) {
 					/>
 				))}
 			</Stack>
-			<Stack row gap="md" style={styles.pair}>
-				<NumberField
-					form={form}
-					name="count"
-					label="How many"
-					min={1}
-					max={LIMITS.tablesInRow}
-					style={styles.half}
-				/>
-				<TextField
-					form={form}
-					name="label"
-					label="First label"
-					autoCapitalize="characters"
-					style={styles.half}
-				/>
-			</Stack>
+			<FieldPair>
+				<NumberField form={form} name="count" label="How many" min={1} max={LIMITS.tablesInRow} />
+				<TextField form={form} name="label" label="First label" autoCapitalize="characters" />
+			</FieldPair>
 			<Pills
 				fill
 				label="Direction"
@@ -74,6 +62,4 @@ export default function RowSheet({ label, onAdd }) {
 
 const styles = StyleSheet.create({
 	kind: { width: "20%", paddingHorizontal: 0 },
-	pair: { alignItems: "flex-start" },
-	half: { flex: 1 },
 });

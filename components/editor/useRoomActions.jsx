@@ -44,7 +44,9 @@ export function useRoomActions() {
 			return showToast({ tone: "red", title: `${room.name} can't be deleted yet`, body: reason });
 		return askToConfirm({
 			title: `Delete ${room.name}?`,
-			body: `This also deletes its ${countOf(tables.length, "table")}, and can't be undone. Your history stays.`,
+			body: tables.length
+				? `This also deletes its ${countOf(tables.length, "table")}, and can't be undone. Your history stays.`
+				: "It has no tables.",
 			confirmLabel: "Delete room",
 			destructive: true,
 			onConfirm: () => act("deleteRoom", { roomId: room.id }),

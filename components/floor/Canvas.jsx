@@ -1,3 +1,4 @@
+import { toRoom } from "@porchlight/domain/floor/camera.js";
 import { tableAt } from "@porchlight/domain/floor/hitTest.js";
 import { ROOM } from "@porchlight/domain/floor/measures.js";
 import { useMemo } from "react";
@@ -5,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
+import { isStrayTap } from "../ui/strayTaps.js";
 import { canvasGesture } from "./canvasGesture.js";
 import { usePointerExtras } from "./usePointerExtras";
 
@@ -13,7 +15,10 @@ export default function Canvas({ label, view, tables, onTap, editing, children }
 	const { camera, viewport, onViewMoved } = view;
 	const touch = useSharedValue(null);
 	const ref = usePointerExtras(view.zoomBy);
-	const tapAt = useLatestCallback((point, scale) => onTap(tableAt(tables, point, scale)));
+	const tapAt = useLatestCallback((finger, seenBy) => {
+		if (isStrayTap(touch, finger.absoluteX, finger.absoluteY)) return;
+		onTap(tableAt(tables, toRoom(seenBy, finger), seenBy.scale));
+	});
 	const gesture = useMemo(
 		() => canvasGesture({ camera, viewport, touch, onViewMoved, onTap: tapAt, ...editing }),
 		[camera, viewport, touch, onViewMoved, tapAt, editing],

@@ -41,6 +41,7 @@ function TableWords({ table, tone, fill, icon, caption, note, tag, name, pressed
 		<View
 			aria-label={name}
 			aria-pressed={pressed}
+			accessibilityState={{ selected: pressed }}
 			{...(onActivate && activating(onActivate, table))}
 			style={[
 				styles.words,

@@ -87,7 +87,7 @@ export function canvasGesture({
 			if (lifted) {
 				const { mode, grab, camera: view } = touch.get();
 				touch.set(null);
-				if (mode === "press") scheduleOnRN(onTap, toRoom(view, lifted), view.scale);
+				if (mode === "press") scheduleOnRN(onTap, lifted, view);
 				else if (mode === "edit") scheduleOnRN(onRelease, pullTo(grab, toRoom(view, lifted)));
 				else scheduleOnRN(onViewMoved);
 			}

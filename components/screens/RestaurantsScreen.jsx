@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { ROLE_NAMES } from "../../constants/statuses.js";
 import { useAccountActions, useMe } from "../../hooks/useAccount.js";
+import { useBackButton } from "../../hooks/useBackButton.js";
 import { useSessionStore } from "../../stores/useSessionStore.js";
 import { confirmSignOut } from "../account/confirmSignOut.js";
 import Welcome from "../account/Welcome.jsx";
@@ -23,6 +24,8 @@ export default function RestaurantsScreen({ navigation }) {
 	useEffect(() => {
 		if (usualId) enter(usualId);
 	}, [usualId, enter]);
+
+	useBackButton(settingUp, () => setSettingUp(false));
 
 	const wayOut = navigation
 		? { label: "Back", onPress: navigation.goBack }

@@ -43,10 +43,10 @@ export default function ServersScreen() {
 	);
 }
 
-const useStyles = themedStyles(({ color, space }) => ({
+const useStyles = themedStyles(({ color, space, listPane }) => ({
 	fill: { flex: 1 },
 	sideBySide: { flexDirection: "row-reverse" },
-	beside: { width: 410, borderRightWidth: 1, borderColor: color.hairline },
+	beside: listPane,
 	heading: {
 		minHeight: 59,
 		paddingLeft: space.lg,

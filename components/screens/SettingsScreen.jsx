@@ -1,6 +1,8 @@
 import { mayActAs } from "@porchlight/domain/roles.js";
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
+import { useBackButton } from "../../hooks/useBackButton.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
@@ -29,6 +31,8 @@ export default function SettingsScreen() {
 		setVisited([...new Set([...visited, current])]);
 		setChosen(section);
 	}
+
+	useBackButton(useIsFocused() && !hasSidePane && current, () => choose(null));
 
 	return (
 		<View style={styles.panes}>

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useBackButton } from "../../hooks/useBackButton.js";
 import { useSessionStore } from "../../stores/useSessionStore.js";
 import CodeStep from "../account/CodeStep.jsx";
 import EmailStep from "../account/EmailStep.jsx";
@@ -11,11 +12,13 @@ const EXPIRED =
 export default function SignInScreen() {
 	const lastEmail = useSessionStore((session) => session.email);
 	const [{ email, sent }, setStep] = useState({ email: lastEmail ?? "", sent: false });
+	const changeEmail = () => setStep({ email, sent: false });
+	useBackButton(sent, changeEmail);
 	return (
 		<Welcome title="Porchlight" subtitle="The waitlist and floor map for walk-in restaurants.">
 			<Notice tone="amber" message={lastEmail && EXPIRED} />
 			{sent ? (
-				<CodeStep email={email} onChangeEmail={() => setStep({ email, sent: false })} />
+				<CodeStep email={email} onChangeEmail={changeEmail} />
 			) : (
 				<EmailStep email={email} onSent={(to) => setStep({ email: to, sent: true })} />
 			)}

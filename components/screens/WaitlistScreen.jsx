@@ -57,9 +57,9 @@ export default function WaitlistScreen({ navigation }) {
 	);
 }
 
-const useStyles = themedStyles(({ color }) => ({
+const useStyles = themedStyles(({ color, listPane }) => ({
 	fill: { flex: 1 },
 	sideBySide: { flexDirection: "row" },
-	listBeside: { width: 410, borderRightWidth: 1, borderColor: color.hairline },
+	listBeside: listPane,
 	listAbove: { flex: 1, borderBottomWidth: 1, borderColor: color.hairline },
 }));

@@ -1,5 +1,4 @@
-import { moveItem } from "@porchlight/domain/lists.js";
-import { isRunning } from "@porchlight/domain/shifts.js";
+import { isRunning, rotationAfterMove } from "@porchlight/domain/shifts.js";
 import ReorderableList from "react-native-reorderable-list";
 import { useAct } from "../../hooks/useAct.js";
 import { useIsManager, useRestaurant } from "../../hooks/useRestaurant.js";
@@ -17,9 +16,7 @@ export default function ShiftList({ assigningId, onAssign }) {
 		<ReorderableList
 			data={shifts}
 			keyExtractor={(shift) => shift.id}
-			onReorder={({ from, to }) =>
-				act("reorderRotation", { shiftIds: moveItem(shifts, from, to).map(({ id }) => id) })
-			}
+			onReorder={({ from, to }) => act("reorderRotation", rotationAfterMove(shifts, from, to))}
 			renderItem={({ item }) => (
 				<ShiftCard shift={item} assigning={item.id === assigningId} onAssign={onAssign} />
 			)}

@@ -1,5 +1,4 @@
-import { moveItem } from "@porchlight/domain/lists.js";
-import { isRunning } from "@porchlight/domain/shifts.js";
+import { isRunning, rotationAfterMove } from "@porchlight/domain/shifts.js";
 import { useAct } from "../../hooks/useAct.js";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { closeSheet, openSheet } from "../../stores/useSheetStore.js";
@@ -18,8 +17,7 @@ export default function ShiftSheet({ server, shift: { id: shiftId } }) {
 	const index = rotation.findIndex(({ id }) => id === shiftId);
 	if (index < 0) return <Sheet title="That shift has ended" />;
 
-	const moveTo = (place) =>
-		act("reorderRotation", { shiftIds: moveItem(rotation, index, place - 1).map(({ id }) => id) });
+	const moveTo = (place) => act("reorderRotation", rotationAfterMove(rotation, index, place - 1));
 	const end = () =>
 		askToConfirm({
 			title: `End the shift of ${server.name}?`,

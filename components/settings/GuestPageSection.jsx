@@ -1,6 +1,6 @@
 import { guestPagePath } from "@porchlight/domain/templates.js";
 import { setStringAsync } from "expo-clipboard";
-import { Linking, View } from "react-native";
+import { Linking, Platform, Share, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { useAct } from "../../hooks/useAct.js";
 import { useProfile, useRestaurant } from "../../hooks/useRestaurant.js";
@@ -11,6 +11,8 @@ import Card from "../ui/Card.jsx";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 import Toggle from "../ui/Toggle.jsx";
+
+const open = (url) => Linking.openURL(url).catch(showError);
 
 export default function GuestPageSection() {
 	const styles = useStyles();
@@ -43,13 +45,22 @@ export default function GuestPageSection() {
 				<Text variant="strong" centered selectable>
 					{link}
 				</Text>
-				<Stack row>
+				<Stack row wrap>
 					<Button grow icon="copy-outline" label="Copy link" onPress={copy} />
+					{Platform.OS !== "web" && (
+						<Button
+							grow
+							icon="share-outline"
+							label="Share"
+							onPress={() => Share.share({ message: link }).catch(showError)}
+						/>
+					)}
+					<Button grow icon="open-outline" label="Open page" onPress={() => open(link)} />
 					<Button
 						grow
-						icon="open-outline"
-						label="Open page"
-						onPress={() => Linking.openURL(link).catch(showError)}
+						icon="print-outline"
+						label="Sign to print"
+						onPress={() => open(`${link}/sign`)}
 					/>
 				</Stack>
 			</Card>

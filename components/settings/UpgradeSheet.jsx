@@ -1,10 +1,7 @@
 import { LIMITS } from "@porchlight/domain/limits.js";
-import { useIsManager } from "../../hooks/useRestaurant.js";
-import {
-	useIsAtLimit,
-	usePartiesOverLimit,
-	useSubscriptionActions,
-} from "../../hooks/useSubscription.js";
+import { isAtLimit } from "@porchlight/domain/usage.js";
+import { useIsManager, useRestaurant } from "../../hooks/useRestaurant.js";
+import { usePartiesOverLimit, useSubscriptionActions } from "../../hooks/useSubscription.js";
 import { closeSheet } from "../../stores/useSheetStore.js";
 import Button from "../ui/Button.jsx";
 import Field from "../ui/Field.jsx";
@@ -14,23 +11,23 @@ import Text from "../ui/Text.jsx";
 
 export default function UpgradeSheet() {
 	const isManager = useIsManager();
-	const isAtLimit = useIsAtLimit();
+	const atLimit = useRestaurant(isAtLimit);
 	const waiting = usePartiesOverLimit();
 	const { upgrade, addWaitingParties } = useSubscriptionActions();
 	return (
 		<Sheet
-			title={isAtLimit ? "Upgrade to add more parties" : "The limit has been lifted"}
+			title={atLimit ? "Upgrade to add more parties" : "The limit has been lifted"}
 			footer={
 				<>
 					<Button quiet label="Not now" onPress={closeSheet} />
-					{!isAtLimit && <Button main label="Add to list" onPress={addWaitingParties} />}
-					{isAtLimit && isManager && (
+					{!atLimit && <Button main label="Add to list" onPress={addWaitingParties} />}
+					{atLimit && isManager && (
 						<Button main label="Upgrade" busy={upgrade.isPending} onPress={upgrade.mutate} />
 					)}
 				</>
 			}
 		>
-			{isAtLimit && (
+			{atLimit && (
 				<Text variant="input">
 					This month’s {LIMITS.starterPartiesPerMonth} free parties are used. You can still text and
 					seat everyone on the list.

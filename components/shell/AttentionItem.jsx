@@ -9,7 +9,7 @@ import Fact from "../ui/Fact.jsx";
 import Notice from "../ui/Notice.jsx";
 import Stack from "../ui/Stack.jsx";
 
-export default function AttentionItem({ entry: { id, summary, at, refusal, notice } }) {
+export default function AttentionItem({ entry: { id, name, summary, at, refusal, notice } }) {
 	const sync = useSync();
 	const retry = useRetry();
 	const restaurant = useProfile();
@@ -30,7 +30,7 @@ export default function AttentionItem({ entry: { id, summary, at, refusal, notic
 				{refusal?.code === "monthly_limit" && (
 					<Button grow label="Upgrade" onPress={() => openSheet(<UpgradeSheet />)} />
 				)}
-				{refusal && <Button grow tone="amber" label="Retry" onPress={() => retry(id)} />}
+				{refusal && name && <Button grow tone="amber" label="Retry" onPress={() => retry(id)} />}
 			</Stack>
 		</Card>
 	);

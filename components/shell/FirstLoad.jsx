@@ -1,4 +1,5 @@
 import { useSync, useSyncState } from "../../hooks/useRestaurant.js";
+import { useSessionStore } from "../../stores/useSessionStore.js";
 import Button from "../ui/Button.jsx";
 import EmptyState from "../ui/EmptyState.jsx";
 import Page from "../ui/Page.jsx";
@@ -9,6 +10,7 @@ import StorageProblem from "./StorageProblem.jsx";
 /** Holds its children back until there is a snapshot for them to read. */
 export default function FirstLoad({ children }) {
 	const sync = useSync();
+	const { cameFrom, enter } = useSessionStore();
 	const [hasView, online, storageProblem] = useSyncState((state) => [
 		Boolean(state.view),
 		state.online,
@@ -29,6 +31,7 @@ export default function FirstLoad({ children }) {
 					body="This device needs a connection the first time it opens a restaurant. After that it works offline too."
 				>
 					<Button main label="Try again" onPress={sync.refresh} />
+					<Button quiet label="Back" onPress={() => enter(cameFrom)} />
 				</EmptyState>
 			)}
 		</Screen>

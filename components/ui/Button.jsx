@@ -24,7 +24,7 @@ export default function Button({
 	return (
 		<Touchable
 			aria-busy={busy}
-			onPress={() => busy || onPress()}
+			onPress={busy ? undefined : onPress}
 			style={[
 				styles.button,
 				tone && theme.tinted[tone],

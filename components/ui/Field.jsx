@@ -1,11 +1,13 @@
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import Stack from "./Stack.jsx";
 import Text from "./Text.jsx";
 
 /** A label over a control, with its error, warning or hint beneath. */
-export default function Field({ label, error, warning, hint, style, children }) {
+export default function Field({ label, error, warning, hint, children }) {
 	const problem = error ?? warning;
+	useAnnouncement(problem);
 	return (
-		<Stack gap="xs" style={style}>
+		<Stack gap="xs">
 			<Text variant="label" tone="muted">
 				{label}
 			</Text>

@@ -2,22 +2,13 @@ import { themedStyles, useTheme } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import Touchable from "./Touchable.jsx";
 
-export default function IconButton({
-	icon,
-	label,
-	tone,
-	quiet,
-	style,
-	children,
-	onPress,
-	...props
-}) {
+export default function IconButton({ icon, label, tone, quiet, style, children, ...props }) {
 	const styles = useStyles();
 	const { tinted } = useTheme();
 	return (
 		<Touchable
 			aria-label={label}
-			onPress={() => onPress?.()}
+
 			style={[styles.button, tinted[tone], quiet && styles.quiet, style]}
 			{...props}
 		>

@@ -7,7 +7,7 @@ import Touchable from "./Touchable.jsx";
 export default function LinkRow({ icon, title, subtitle, onPress }) {
 	const styles = useStyles();
 	return (
-		<Touchable onPress={() => onPress()} style={styles.row}>
+		<Touchable onPress={onPress} style={styles.row}>
 			<Icon name={icon} size={24} tone="amber" />
 			<Stack grow gap="none">
 				<Text variant="heading">{title}</Text>

@@ -1,3 +1,4 @@
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import Stack from "./Stack.jsx";
@@ -7,6 +8,7 @@ import Text from "./Text.jsx";
 export default function Notice({ message, tone = "red", children }) {
 	const styles = useStyles();
 	const { tinted } = useTheme();
+	useAnnouncement(message);
 	if (!message) return null;
 	return (
 		<Stack row role="alert" style={[styles.notice, tinted[tone]]}>

@@ -2,7 +2,7 @@ import { useController } from "react-hook-form";
 import Field from "./Field.jsx";
 import Stepper from "./Stepper.jsx";
 
-export default function NumberField({ form, name, label, hint, style, onEdit, ...range }) {
+export default function NumberField({ form, name, label, hint, onEdit, ...range }) {
 	const { field, fieldState } = useController({ control: form.control, name });
 
 	function change(value) {
@@ -11,7 +11,7 @@ export default function NumberField({ form, name, label, hint, style, onEdit, ..
 	}
 
 	return (
-		<Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+		<Field label={label} hint={hint} error={fieldState.error?.message}>
 			<Stepper
 				label={label}
 				value={field.value}

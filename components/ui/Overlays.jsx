@@ -1,10 +1,11 @@
-import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../hooks/useLayout.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import { leaveSheet, useSheetStore } from "../../stores/useSheetStore.js";
 import Toasts from "./Toasts.jsx";
+import Touchable from "./Touchable.jsx";
 
 // It starts out visible, so that the tap which opens a sheet is answered in the very next frame.
 const RISE = { from: { translateY: 16 }, to: { translateY: 0 } };
@@ -28,9 +29,16 @@ export default function Overlays() {
 			backdropOpacity={1}
 			useNativeDriver={Platform.OS !== "web"}
 			statusBarTranslucent
+			onModalShow={() => useSheetStore.setState({ modalShown: true })}
 			onBackButtonPress={leaveSheet}
 			customBackdrop={
-				<Pressable aria-hidden tabIndex={-1} onPress={leaveSheet} style={styles.backdrop} />
+				<Touchable
+					role="none"
+					aria-hidden
+					tabIndex={-1}
+					onPress={leaveSheet}
+					style={styles.backdrop}
+				/>
 			}
 			style={styles.modal}
 		>
@@ -40,7 +48,7 @@ export default function Overlays() {
 			>
 				{sheet}
 			</KeyboardAvoidingView>
-			<Toasts />
+			<Toasts overSheet />
 		</Modal>
 	);
 }

@@ -3,54 +3,61 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../hooks/useLayout.js";
 import { themedStyles } from "../../hooks/useTheme.js";
-import { closeSheet, leaveSheet, useSheetStore } from "../../stores/useSheetStore.js";
+import { leaveSheet, useSheetStore } from "../../stores/useSheetStore.js";
 import Button from "./Button.jsx";
 import IconButton from "./IconButton.jsx";
 import Stack from "./Stack.jsx";
 import Text from "./Text.jsx";
 
-const keepEditing = () => useSheetStore.setState({ askingToDiscard: false });
+const keepEditing = () => useSheetStore.setState({ discard: undefined });
 
-const DISCARD_QUESTION = (
+const discardQuestion = (discard) => (
 	<>
 		<Text variant="strong" grow role="alert">
 			Discard what you typed?
 		</Text>
 		<Button label="Keep" onPress={keepEditing} />
-		<Button label="Discard" tone="red" onPress={closeSheet} />
+		<Button label="Discard" tone="red" onPress={discard} />
 	</>
 );
 
 /** The frame of whatever is passed to `openSheet`. While it is `unsaved`, leaving it asks first. */
 export default function Sheet({ title, subtitle, footer, unsaved = false, scrollProps, children }) {
 	const styles = useStyles();
-	const { isPhone } = useLayout();
+	const { isPhone, width, height } = useLayout();
+	// Above the keyboard, a phone on its side has no room for a title that stays put.
+	const isShort = isPhone && width > height;
 	const insets = useSafeAreaInsets();
-	const askingToDiscard = useSheetStore((state) => state.askingToDiscard);
+	const discard = useSheetStore((state) => state.discard);
 
 	useEffect(() => useSheetStore.setState({ unsaved }), [unsaved]);
 
+	const header = (
+		<Stack row style={!isShort && styles.header}>
+			<Stack grow gap="none">
+				<Text id="sheet-title" variant="title" role="heading" aria-level={2} numberOfLines={2}>
+					{title}
+				</Text>
+				{subtitle && <Text tone="muted">{subtitle}</Text>}
+			</Stack>
+			<IconButton icon="close" label="Close" onPress={leaveSheet} style={styles.close} />
+		</Stack>
+	);
+
 	return (
 		<View style={[styles.sheet, isPhone && [styles.onPhone, { paddingBottom: insets.bottom }]]}>
-			<Stack row style={styles.header}>
-				<Stack grow gap="none">
-					<Text id="sheet-title" variant="title" role="heading" aria-level={2} numberOfLines={2}>
-						{title}
-					</Text>
-					{subtitle && <Text tone="muted">{subtitle}</Text>}
-				</Stack>
-				<IconButton icon="close" label="Close" onPress={leaveSheet} style={styles.close} />
-			</Stack>
+			{!isShort && header}
 			<ScrollView
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.body}
 				{...scrollProps}
 			>
+				{isShort && header}
 				{children}
 			</ScrollView>
 			{footer && (
 				<Stack row style={styles.footer}>
-					{askingToDiscard ? DISCARD_QUESTION : footer}
+					{discard ? discardQuestion(discard) : footer}
 				</Stack>
 			)}
 		</View>

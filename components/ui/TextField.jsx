@@ -1,20 +1,32 @@
+import { useEffect } from "react";
 import { useController } from "react-hook-form";
+import { Platform } from "react-native";
+import { useSheetStore } from "../../stores/useSheetStore.js";
 import Field from "./Field.jsx";
 import Input from "./Input.jsx";
 
-export default function TextField({ form, name, label, hint, warning, style, ...props }) {
+/** Return goes on to the field named `next` or, with none, submits the form. */
+export default function TextField({ form, name, label, hint, warning, next, autoFocus, ...props }) {
+	// Android raises the keyboard only for a field that is focused after its sheet has been shown.
+	const mayFocus = useSheetStore(
+		({ sheet, modalShown }) => Platform.OS !== "android" || !sheet || modalShown,
+	);
 	const {
 		field: { ref, value, onChange, onBlur },
 		fieldState,
 	} = useController({ control: form.control, name });
+	const { setFocus } = form;
+
+	useEffect(() => {
+		if (autoFocus && mayFocus) setFocus(name);
+	}, [autoFocus, mayFocus, setFocus, name]);
+
+	const onReturn = next
+		? { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => setFocus(next) }
+		: { onSubmitEditing: form.submit };
+
 	return (
-		<Field
-			label={label}
-			hint={hint}
-			warning={warning}
-			error={fieldState.error?.message}
-			style={style}
-		>
+		<Field label={label} hint={hint} warning={warning} error={fieldState.error?.message}>
 			<Input
 				ref={ref}
 				aria-label={label}
@@ -22,7 +34,8 @@ export default function TextField({ form, name, label, hint, warning, style, ...
 				invalid={fieldState.invalid}
 				onChangeText={(text) => onChange(text)}
 				onBlur={onBlur}
-				onSubmitEditing={props.multiline ? undefined : form.submit}
+				autoFocus={autoFocus && mayFocus}
+				{...(!props.multiline && onReturn)}
 				autoCorrect={false}
 				autoComplete="off"
 				{...props}

@@ -11,7 +11,7 @@ const MARGIN = 8;
 const WIDTH = 420;
 
 /** Over a phone's title bar or a tablet's map legend, where they cover nothing that a host taps. */
-export default function Toasts() {
+export default function Toasts({ overSheet }) {
 	// A frame behind the change that it reports, so that the change itself is not held up.
 	const toasts = useDeferredValue(
 		useToastStore((state) => state.toasts),
@@ -19,7 +19,9 @@ export default function Toasts() {
 	);
 	const { isPhone, width } = useLayout();
 	const insets = useSafeAreaInsets();
-	const place = isPhone ? { top: insets.top + MARGIN / 2 } : { bottom: insets.bottom + MARGIN };
+	// With a sheet open, the keyboard may cover the bottom.
+	const place =
+		isPhone || overSheet ? { top: insets.top + MARGIN / 2 } : { bottom: insets.bottom + MARGIN };
 	return (
 		<Stack
 			gap="xs"

@@ -1,13 +1,21 @@
+import { useId } from "react";
 import { Pressable, StyleSheet } from "react-native";
+import { isStrayTap } from "./strayTaps.js";
 
 /** The base of everything that can be tapped: it shows the press, and has a role. */
-export default function Touchable({ role = "button", disabled, style, ...props }) {
+export default function Touchable({ role = "button", disabled, style, onPress, ...props }) {
+	const id = useId();
 	return (
 		<Pressable
 			role={role}
 			disabled={disabled}
+			// Devices know neither of these two ARIA states by name.
+			accessibilityState={{ selected: props["aria-pressed"] ?? props["aria-current"] }}
 			// On the web a press otherwise shows only after 50 ms.
 			delayPressIn={0}
+			onPress={(event) =>
+				isStrayTap(id, event?.nativeEvent?.pageX, event?.nativeEvent?.pageY) || onPress?.()
+			}
 			style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
 			{...props}
 		/>

@@ -100,6 +100,7 @@ export default function Conversation({ party }) {
 				<ThreadMessage
 					key={message.id}
 					message={message}
+					party={party}
 					onRetry={({ id }) => act("retryMessage", { messageId: id })}
 				/>
 			))}

@@ -3,9 +3,9 @@ import { openParties } from "@porchlight/domain/parties.js";
 import { readPhone } from "@porchlight/domain/phone.js";
 import { QUOTE_STEP } from "@porchlight/domain/quote.js";
 import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useProfile, useRestaurant } from "../../hooks/useRestaurant.js";
+import FieldPair from "../ui/FieldPair.jsx";
 import FormSheet from "../ui/FormSheet.jsx";
 import NumberField from "../ui/NumberField.jsx";
 import PhoneField from "../ui/PhoneField.jsx";
@@ -34,9 +34,16 @@ export default function PartySheet({ party, onAdded }) {
 			title={party ? `Edit ${party.name}` : "Add party"}
 			submitLabel={party ? "Save" : "Add to list"}
 		>
-			<TextField form={form} name="name" label="Name" autoCapitalize="words" autoFocus={!party} />
+			<TextField
+				form={form}
+				name="name"
+				label="Name"
+				next="phone"
+				autoCapitalize="words"
+				autoFocus={!party}
+			/>
 			<Stack>
-				<Stack row gap="md" style={styles.pair}>
+				<FieldPair>
 					<NumberField
 						form={form}
 						name="size"
@@ -44,7 +51,6 @@ export default function PartySheet({ party, onAdded }) {
 						min={1}
 						max={LIMITS.partySize}
 						onEdit={form.setSize}
-						style={styles.half}
 					/>
 					<NumberField
 						form={form}
@@ -54,9 +60,8 @@ export default function PartySheet({ party, onAdded }) {
 						max={LIMITS.quoteMin}
 						step={QUOTE_STEP}
 						onEdit={form.keepQuote}
-						style={styles.half}
 					/>
-				</Stack>
+				</FieldPair>
 				<Pills
 					fill
 					label="Quick sizes"
@@ -83,5 +88,3 @@ export default function PartySheet({ party, onAdded }) {
 		</FormSheet>
 	);
 }
-
-const styles = StyleSheet.create({ pair: { alignItems: "flex-start" }, half: { flex: 1 } });

@@ -1,4 +1,5 @@
 import { isSeated } from "@porchlight/domain/parties.js";
+import { useBackButton } from "../../hooks/useBackButton.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { leaveSeatMode } from "../../stores/useSeatModeStore.js";
 import Button from "../ui/Button.jsx";
@@ -12,6 +13,8 @@ export default function SeatPrompt({ party, server, table, onCancel, style }) {
 		leaveSeatMode();
 		onCancel?.();
 	}
+
+	useBackButton(true, cancel);
 
 	return (
 		<Stack row role="status" style={[style, tinted.amber]}>

@@ -15,14 +15,14 @@ const STATUS_WORDS = {
 	received: "Received",
 };
 
-export default function ThreadMessage({ message, onRetry }) {
+export default function ThreadMessage({ message, party, onRetry }) {
 	const restaurant = useProfile();
 	const outgoing = isOutgoing(message);
 	const failed = message.status === "failed";
 	return (
 		<Stack gap="xs" role="group" aria-label={outgoing ? "Outgoing text" : "Reply"}>
 			<Stack row style={outgoing && styles.ourSide}>
-				{canRetry(message) && (
+				{canRetry(message, party) && (
 					<IconButton
 						icon="refresh"
 						tone="red"

@@ -68,7 +68,7 @@ export function createSync(options) {
 			setOnline(true);
 			return answer;
 		} catch (error) {
-			if (!config.signal?.aborted) setOnline(error.status <= 500);
+			if (!config.signal?.aborted) setOnline(error.status < 500);
 			if (error.code === "not_a_member") tell.lostAccess();
 			throw error;
 		}

@@ -9,6 +9,25 @@ const keysUnder = async (storage, prefix) =>
 
 export const isExpired = (time, now) => msBetween(time, now) > RETENTION;
 
+// One damaged entry must not hold up the rest, or go without the host being told.
+function readEntry([key, json]) {
+	try {
+		return JSON.parse(json);
+	} catch {
+		const refusal = {
+			code: "unreadable",
+			message: "It was damaged on this device. Check the list and the floor.",
+		};
+		return {
+			id: key.split(":").at(-1),
+			status: "refused",
+			summary: "A change",
+			at: toIso(Date.now()),
+			refusal,
+		};
+	}
+}
+
 /** One restaurant's part of AsyncStorage. `onWritten` hears whether all that was asked is stored. */
 export function openDeviceStorage(storage, restaurantId, onWritten) {
 	const snapshotKey = `${PREFIX}${restaurantId}:snapshot`;
@@ -44,7 +63,7 @@ export function openDeviceStorage(storage, restaurantId, onWritten) {
 			.getItem(snapshotKey)
 			.then(JSON.parse)
 			.catch(() => null);
-		return { ...saved, entries: stored.map(([, json]) => JSON.parse(json)).filter(Boolean) };
+		return { ...saved, entries: stored.map(readEntry).filter(Boolean) };
 	}
 
 	return {
@@ -59,9 +78,8 @@ export function openDeviceStorage(storage, restaurantId, onWritten) {
 /** How many actions, at any restaurant, only this device has. */
 export async function countUnsavedActions(storage) {
 	const keys = (await keysUnder(storage, PREFIX)).filter((key) => key.includes(":action:"));
-	return (await storage.multiGet(keys)).filter(
-		([, json]) => JSON.parse(json)?.status !== "accepted",
-	).length;
+	return (await storage.multiGet(keys)).filter((stored) => readEntry(stored)?.status !== "accepted")
+		.length;
 }
 
 /** Clears one restaurant's data from the device, or every restaurant's. */

@@ -8,7 +8,7 @@ import { applyAction } from "./projection.js";
 export function createDispatcher({ store, queue, sender, newId, now }) {
 	function draft(name, input, id) {
 		// Storage keeps no order, so each action's time is later than the one before.
-		const last = queue.all().at(-1);
+		const last = queue.all().findLast((entry) => entry.name);
 		const at = laterOf(now(), last && shiftTime(last.at, 1));
 		const args = parseInput(ACTIONS[name].schema, input);
 		return { id, name, args, at, summary: summariseAction(store.getState().view, name, args) };

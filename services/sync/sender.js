@@ -61,6 +61,8 @@ export function createSender({ request, queue, timing, onAnswer, onRefusal }) {
 	async function start() {
 		if (running) return;
 		running = true;
+		// Actions that are made together are all queued before the first is looked at.
+		await Promise.resolve();
 		while (!stopped && queue.queued().length) await sendFirst();
 		running = false;
 	}

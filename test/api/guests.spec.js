@@ -87,6 +87,17 @@ test("a verified phone that is already on the list is shown its place", async ({
 	expect((await manager.snapshot()).parties).toHaveLength(2);
 });
 
+test("a join whose answer was lost can be repeated, by the page that made it only", async ({
+	guest,
+}) => {
+	const [code, id] = [await guest.getCode(), crypto.randomUUID()];
+	const first = await guest.join(code, { id });
+	expect(await guest.join(code, { id })).toEqual({ ...first, status: 200 });
+	expect(await guest.join(code, { id: crypto.randomUUID() })).toMatchObject(
+		refusal(401, "wrong_code"),
+	);
+});
+
 test("a list closed between the code and the join refuses", async ({ manager, guest }) => {
 	const code = await guest.getCode();
 	await manager.patch("/", { listOpen: false });

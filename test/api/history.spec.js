@@ -31,7 +31,7 @@ test("the figures equal a direct calculation, before, during and after erasure",
 	const visit = fc.record({
 		day: fc.integer({ min: 1, max: 3 }),
 		hour: fc.integer({ min: 17, max: 18 }),
-		wait: fc.integer({ min: 0, max: 120 }),
+		wait: fc.integer({ min: 0, max: 240 }).map((halfMinutes) => halfMinutes / 2),
 		fate: fc.constantFrom("seated", "seated", "noshow", "cancelled"),
 	});
 	const property = fc.asyncProperty(

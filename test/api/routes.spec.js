@@ -16,6 +16,7 @@ const ACCESS = {
 		"POST /public/:slug/join",
 		"GET /r/:slug",
 		"GET /r/:slug/manifest",
+		"GET /r/:slug/sign",
 	],
 	linkHolder: ["GET /p/:token", "POST /p/:token/confirm", "POST /p/:token/cancel"],
 	gateway: ["POST /sms/inbound", "GET /sms/inbound", "POST /sms/status", "GET /sms/status"],

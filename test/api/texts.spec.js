@@ -71,6 +71,12 @@ test("the webhook takes its secret in three ways, and without it changes nothing
 	expect(await manager.thread(sam)).toHaveLength(5);
 });
 
+test("a sender in local form is not taken for a foreign number", async ({ server, manager }) => {
+	const sam = await manager.addParty("Sam", { phone: "+12015550143" });
+	await server.sms.reply("2015550143", "N");
+	expect(await manager.party(sam)).toMatchObject({ status: "cancelled" });
+});
+
 test("a repeated webhook is stored once", async ({ server, manager }) => {
 	const sam = await addAndNotify(manager);
 	const deliver = () => server.sms.reply(SAM_PHONE, "five minutes", "provider-1");

@@ -1,4 +1,5 @@
 import { DAY } from "@porchlight/domain/time.js";
+import { issueLicense } from "../../server/billing/licenses.js";
 import { expect, test } from "../support/browser.js";
 import { centerOf, fingersOn, offset } from "../support/fingers.js";
 import { SAM_PHONE } from "../support/staff.js";
@@ -108,6 +109,24 @@ test("a template is previewed, refused with an unknown placeholder, and then use
 	await app.goTo("Waitlist");
 	await app.tap("Notify Priya");
 	await expect.poll(() => server.sms.textsTo(SAM_PHONE)[1]).toBe("Come on in, Priya");
+});
+
+test("upgrading days later does not add the guests who were turned away", async ({
+	server,
+	manager,
+	open,
+}) => {
+	await setMonthlyUsage(server.services, manager.restaurant.id, 100);
+	const { sheet, ...app } = await open(manager);
+	await app.addParty("Sam", { phone: SAM_PHONE });
+	await sheet.tap("Not now");
+	server.clock.advance(3 * DAY);
+	await app.goTo("Settings");
+	for (const button of ["Subscription", "Upgrade"]) await app.tap(button);
+	await sheet.fill("License key", await issueLicense(server.services.db, 1));
+	await sheet.tap("Activate");
+	await expect(app.text("You're on Unlimited")).toBeVisible();
+	await expect(app.button("1 change to review")).toBeVisible();
 });
 
 test("the theme and text size are kept for the device", async ({ manager, open }) => {

@@ -75,6 +75,19 @@ test("a double tap adds one party and sends one ready text", async ({ manager, o
 		.toMatchObject({ parties: [{ name: "Sam" }, { name: "Priya" }], messages: [{}, {}] });
 });
 
+test("the second half of a double tap does not land on the row that moved up", async ({
+	manager,
+	open,
+}) => {
+	for (const name of ["Priya", "Sam"])
+		await manager.seat(await manager.addParty(name), await manager.addTable(name));
+	const app = await open(manager);
+	await app.radio("Done").tap();
+	await app.page.clock.setFixedTime(Date.now());
+	await app.button("Restore Sam").dblclick();
+	await expect(app.radio("Waiting 1")).toBeVisible();
+});
+
 test("the quote follows the size until the host changes it", async ({ server, manager, open }) => {
 	await recordVisit(manager, {
 		tableId: await manager.addTable("T1"),

@@ -166,6 +166,8 @@ async function guestPages({ server, manager, newDevice, stop }) {
 	}
 	await guest.tap("Leave the list");
 	await stop("guest-leave", guest);
+	await guest.page.goto(`${server.url}/r/${manager.restaurant.publicSlug}/sign`);
+	await stop("door-sign", guest);
 	await guest.page.goto(`${server.url}/p/expired`);
 	await stop("guest-expired", guest);
 }

@@ -146,7 +146,7 @@ test("party 101 is set aside with what depended on it, through a restart, until 
 }) => {
 	const [tableId, sam] = await oneTableAndTwoParties(manager, [tablet]);
 	await tablet.setConnected(false);
-	const partyId = tablet.addParty("Late");
+	const partyId = tablet.addParty("Late", { phone: SAM_PHONE });
 	tablet.act("seatParty", { partyId, tableId });
 	tablet.act("notifyParty", { partyId: sam });
 	await setMonthlyUsage(server.services, manager.restaurant.id, 100);
@@ -168,6 +168,7 @@ test("party 101 is set aside with what depended on it, through a restart, until 
 	tablet.sync.retry(tablet.state().entries[0].id);
 	await tablet.until(({ entries }) => entries.length === 0);
 	expect(await manager.party(partyId)).toMatchObject({ status: "seated", tableId });
+	expect(await manager.thread(partyId)).toMatchObject([{ failure: "overtaken" }]);
 });
 
 test("an ended sign-in pauses the queue, which replays only into its own restaurant", async ({
@@ -208,6 +209,20 @@ test("storage that fails to read is not an empty queue", async ({ manager, table
 	await tablet.sync.open();
 	await reconnect(tablet);
 	expect((await manager.snapshot()).parties).toHaveLength(1);
+});
+
+test("one damaged entry is shown to the host, and the rest replay", async ({ manager, tablet }) => {
+	await tablet.setConnected(false);
+	for (const name of ["Sam", "Priya"]) tablet.addParty(name);
+	await expect.poll(() => countUnsavedActions(tablet.storage)).toBe(2);
+	const [key, json] = [...tablet.storage.items].find(([, value]) => value.includes("Add Sam"));
+	tablet.storage.items.set(key, json.slice(0, 30));
+	await tablet.restart();
+	await reconnect(tablet);
+	expect((await manager.snapshot()).parties).toMatchObject([{ name: "Priya" }]);
+	await expect
+		.poll(() => tablet.state().entries)
+		.toMatchObject([{ refusal: { code: "unreadable" } }]);
 });
 
 test("storage that fails to write is told, and catches up when it works again", async ({
