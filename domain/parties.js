@@ -1,4 +1,6 @@
+import { ascending } from "./lists.js";
 import { isUnread } from "./messages.js";
+import { doneListStart } from "./snapshot.js";
 import { foldForSearch } from "./text.js";
 import { elapsedMinutes, MINUTE, msBetween } from "./time.js";
 
@@ -27,6 +29,15 @@ export function partiesOnList({ parties, messages }) {
 		party.status === "cancelled" &&
 		unread.some(({ partyId, at }) => partyId === party.id && at === party.closedAt);
 	return parties.filter((party) => isOpen(party) || leftUnseen(party));
+}
+
+/** Those who left the list in the last 12 hours, latest first. */
+export function doneParties({ parties }, now) {
+	const from = doneListStart(now);
+	return parties
+		.filter(({ closedAt }) => closedAt >= from)
+		.sort(ascending(({ closedAt }) => closedAt))
+		.reverse();
 }
 
 export function matchesSearch(party, search) {

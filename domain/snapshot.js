@@ -28,6 +28,14 @@ export const doneListStart = (now) => shiftTime(now, -12 * HOUR);
 // Long enough to hold every shift that started today, on a 25-hour day too.
 export const recentShiftsStart = (now) => shiftTime(now, -25 * HOUR);
 
+// From the end, where new rows nearly always belong. A long queue does this hundreds of times over.
+function insertInOrder(rows, newRows, order) {
+	for (const row of [...newRows].sort(order)) {
+		rows.splice(rows.findLastIndex((other) => order(other, row) <= 0) + 1, 0, row);
+	}
+	return rows;
+}
+
 export function applyChanges(snapshot, changes) {
 	const { restaurant = snapshot.restaurant, usage = snapshot.usage, deleted = {} } = changes;
 	const next = { ...snapshot, restaurant, usage };
@@ -36,7 +44,7 @@ export function applyChanges(snapshot, changes) {
 		const replaced = new Set([...written.map(byId), ...(deleted[name] ?? [])]);
 		if (replaced.size === 0) continue;
 		const kept = snapshot[name].filter((row) => !replaced.has(row.id));
-		next[name] = [...kept, ...written].sort(ORDER[name]);
+		next[name] = insertInOrder(kept, written, ORDER[name]);
 	}
 	return next;
 }

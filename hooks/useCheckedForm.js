@@ -1,6 +1,7 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
+import useLatestCallback from "use-latest-callback";
 
 /** A form on one of the domain's schemas. What `save` throws is shown beside its field, or as `problem`. */
 export function useCheckedForm(schema, options, save) {
@@ -9,7 +10,7 @@ export function useCheckedForm(schema, options, save) {
 	// A second tap can land before `isSubmitting` has been drawn.
 	const submitting = useRef(false);
 
-	async function submit() {
+	const submit = useLatestCallback(async () => {
 		if (submitting.current) return;
 		submitting.current = true;
 		try {
@@ -19,7 +20,7 @@ export function useCheckedForm(schema, options, save) {
 		} finally {
 			submitting.current = false;
 		}
-	}
+	});
 
 	return { ...form, submit, isDirty, isSubmitting, dirtyFields, problem: errors.root?.message };
 }

@@ -8,8 +8,17 @@ export const useSync = () => use(SyncContext);
 
 export const useSyncState = (select) => useStore(useSync().store, useShallow(select));
 
+// The store also changes with each step of the write queue, which these selectors cannot see.
+function onlyWhenChanged(select) {
+	let last = {};
+	return ({ view, now }) => {
+		if (view !== last.view || now !== last.now) last = { view, now, result: select(view, now) };
+		return last.result;
+	};
+}
+
 /** Reads `select(snapshot, now)` from the live data, and draws again only when the result changes. */
-export const useRestaurant = (select) => useSyncState(({ view, now }) => select(view, now));
+export const useRestaurant = (select) => useSyncState(onlyWhenChanged(select));
 
 export const useProfile = () => useRestaurant((view) => view.restaurant);
 

@@ -1,6 +1,7 @@
 import { boxAround, grown } from "@porchlight/domain/floor/geometry.js";
 import { CHAIR } from "@porchlight/domain/floor/measures.js";
 import { groupBy } from "@porchlight/domain/lists.js";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useLayout } from "../../hooks/useLayout.js";
@@ -8,8 +9,14 @@ import { pathsOf } from "./tablePaths.js";
 
 const MARGIN = CHAIR.width;
 
+// One table's change has the whole of its path read again, so no path holds more tables than this.
+const TABLES_IN_A_PATH = 30;
+const SteadyPath = memo(Path);
+
 const joined = (parts, colorsOf) =>
-	[...groupBy(parts, colorsOf)].map(([key, alike]) => ({
+	[
+		...groupBy(parts, (part) => `${Math.floor(part.index / TABLES_IN_A_PATH)} ${colorsOf(part)}`),
+	].map(([key, alike]) => ({
 		...alike[0],
 		key,
 		d: alike.map(({ d }) => d).join(""),
@@ -17,16 +24,21 @@ const joined = (parts, colorsOf) =>
 
 /**
  * Tables and chairs, from `pieces` of `{ table, fill, border, chairs, taken?, takenChairs? }`.
- * All that share a colour are one path, so a full room costs about as much to draw as one table.
+ * Those that share a colour share a path, so a full room is a few dozen elements and not thousands.
  */
 export default function Furniture({ pieces, borderWidth = 2, testID }) {
 	const screen = useLayout();
 	if (pieces.length === 0) return null;
 
-	const tops = pieces.map(({ table, fill, border }) => ({ fill, border, d: pathsOf(table).top }));
-	const chairs = pieces.flatMap(({ table, taken = 0, ...colors }) => [
-		{ color: colors.takenChairs, d: pathsOf(table).chairs.slice(0, taken).join("") },
-		{ color: colors.chairs, d: pathsOf(table).chairs.slice(taken).join("") },
+	const tops = pieces.map(({ table, fill, border }, index) => ({
+		index,
+		fill,
+		border,
+		d: pathsOf(table).top,
+	}));
+	const chairs = pieces.flatMap(({ table, taken = 0, ...colors }, index) => [
+		{ index, color: colors.takenChairs, d: pathsOf(table).chairs.slice(0, taken).join("") },
+		{ index, color: colors.chairs, d: pathsOf(table).chairs.slice(taken).join("") },
 	]);
 
 	// A device draws an SVG into a bitmap of its laid-out size, so that is kept within the window's.
@@ -45,10 +57,16 @@ export default function Furniture({ pieces, borderWidth = 2, testID }) {
 					chairs.filter(({ color, d }) => color && d),
 					({ color }) => color,
 				).map(({ key, d, color }) => (
-					<Path key={key} d={d} stroke={color} strokeWidth={CHAIR.depth} strokeLinecap="round" />
+					<SteadyPath
+						key={key}
+						d={d}
+						stroke={color}
+						strokeWidth={CHAIR.depth}
+						strokeLinecap="round"
+					/>
 				))}
 				{joined(tops, ({ fill, border }) => `${fill} ${border}`).map(({ key, d, fill, border }) => (
-					<Path key={key} d={d} fill={fill} stroke={border} strokeWidth={borderWidth} />
+					<SteadyPath key={key} d={d} fill={fill} stroke={border} strokeWidth={borderWidth} />
 				))}
 			</Svg>
 		</View>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
@@ -6,18 +7,7 @@ import Text from "./Text.jsx";
 import Touchable from "./Touchable.jsx";
 
 /** `main` is the one amber action of a screen, `tone` tints a likely one, and `quiet` has no fill. */
-export default function Button({
-	label,
-	icon,
-	main,
-	quiet,
-	tone,
-	busy,
-	grow,
-	style,
-	onPress,
-	...props
-}) {
+function Button({ label, icon, main, quiet, tone, busy, grow, style, onPress, ...props }) {
 	const styles = useStyles();
 	const theme = useTheme();
 	const ink = main ? "onAmber" : (tone ?? "plain");
@@ -53,6 +43,8 @@ export default function Button({
 		</Touchable>
 	);
 }
+
+export default memo(Button);
 
 const useStyles = themedStyles(({ color, brand, space, radius, target }) => ({
 	button: {

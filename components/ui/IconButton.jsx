@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import Touchable from "./Touchable.jsx";
 
-export default function IconButton({ icon, label, tone, quiet, style, children, ...props }) {
+function IconButton({ icon, label, tone, quiet, style, children, ...props }) {
 	const styles = useStyles();
 	const { tinted } = useTheme();
 	return (
@@ -17,6 +18,8 @@ export default function IconButton({ icon, label, tone, quiet, style, children, 
 		</Touchable>
 	);
 }
+
+export default memo(IconButton);
 
 const useStyles = themedStyles(({ color, radius, target }) => ({
 	button: {

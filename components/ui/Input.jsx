@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { TextInput } from "react-native";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
+import { forgetLastTap } from "./strayTaps.js";
 
 export default function Input({
 	as: Component = TextInput,
@@ -16,6 +17,7 @@ export default function Input({
 	return (
 		<Component
 			aria-invalid={invalid}
+			onChange={forgetLastTap}
 			placeholderTextColor={color.muted}
 			selectionColor={brand.amber}
 			keyboardAppearance={scheme}

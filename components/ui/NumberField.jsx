@@ -1,14 +1,15 @@
 import { useController } from "react-hook-form";
+import useLatestCallback from "use-latest-callback";
 import Field from "./Field.jsx";
 import Stepper from "./Stepper.jsx";
 
 export default function NumberField({ form, name, label, hint, onEdit, ...range }) {
 	const { field, fieldState } = useController({ control: form.control, name });
 
-	function change(value) {
+	const change = useLatestCallback((value) => {
 		field.onChange(value);
 		onEdit?.(value);
-	}
+	});
 
 	return (
 		<Field label={label} hint={hint} error={fieldState.error?.message}>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { themedStyles } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import Stack from "./Stack.jsx";
@@ -7,7 +8,7 @@ import Touchable from "./Touchable.jsx";
 export const numberOptions = (numbers) => numbers.map((value) => ({ value, label: String(value) }));
 
 /** One choice out of `options`, each `{ value, label, icon? }`. With `fill` they share the width. */
-export default function Pills({ label, options, value, onChange, fill, style }) {
+function Pills({ label, options, value, onChange, fill, style }) {
 	const styles = useStyles();
 	return (
 		<Stack row wrap gap="xs" role="radiogroup" aria-label={label} style={style}>
@@ -32,6 +33,8 @@ export default function Pills({ label, options, value, onChange, fill, style }) 
 		</Stack>
 	);
 }
+
+export default memo(Pills);
 
 const useStyles = themedStyles(({ color, tone, space, radius, target }) => ({
 	pill: {

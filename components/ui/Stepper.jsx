@@ -1,4 +1,5 @@
 import { clamp } from "@porchlight/domain/floor/geometry.js";
+import { memo } from "react";
 import { useDraft } from "../../hooks/useDraft.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import IconButton from "./IconButton.jsx";
@@ -11,17 +12,7 @@ const toNumber = (text) => (text.trim() ? Number(text.normalize("NFKC")) : NaN);
  * A large number that can be stepped or typed. `onChange` hears each keystroke, for a form to
  * check. With `onCommit` instead, it hears a typed number once it is finished, and within range.
  */
-export default function Stepper({
-	label,
-	value,
-	min,
-	max,
-	step = 1,
-	subject,
-	invalid,
-	onChange,
-	onCommit,
-}) {
+function Stepper({ label, value, min, max, step = 1, subject, invalid, onChange, onCommit }) {
 	const styles = useStyles();
 	const settleOn = (number) => (onChange ?? onCommit)(clamp(Math.round(number), min, max));
 	const draft = useDraft(
@@ -70,6 +61,8 @@ export default function Stepper({
 		</Stack>
 	);
 }
+
+export default memo(Stepper);
 
 const useStyles = themedStyles(({ color, ink, type, radius, target }) => ({
 	stepper: { padding: 2, borderRadius: radius.md + 2, backgroundColor: color.raised },

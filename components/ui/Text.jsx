@@ -1,17 +1,10 @@
 import { mapValues } from "@porchlight/domain/lists.js";
+import { memo } from "react";
 import { Text as PlainText } from "react-native";
 import { themedStyles } from "../../hooks/useTheme.js";
 
 /** `variant` is one of the theme's type styles, and `tone` one of its inks. */
-export default function Text({
-	variant = "body",
-	tone = "plain",
-	centered,
-	grow,
-	tabular,
-	style,
-	...props
-}) {
+function Text({ variant = "body", tone = "plain", centered, grow, tabular, style, ...props }) {
 	const styles = useStyles();
 	return (
 		<PlainText
@@ -28,6 +21,8 @@ export default function Text({
 		/>
 	);
 }
+
+export default memo(Text);
 
 const useStyles = themedStyles(({ type, ink }) => ({
 	...mapValues(type, (face) => ({ ...face, position: "static", flexShrink: 1 })),

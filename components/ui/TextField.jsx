@@ -7,10 +7,10 @@ import Input from "./Input.jsx";
 
 /** Return goes on to the field named `next` or, with none, submits the form. */
 export default function TextField({ form, name, label, hint, warning, next, autoFocus, ...props }) {
+	const inSheet = useSheetStore((state) => Boolean(state.sheet));
 	// Android raises the keyboard only for a field that is focused after its sheet has been shown.
-	const mayFocus = useSheetStore(
-		({ sheet, modalShown }) => Platform.OS !== "android" || !sheet || modalShown,
-	);
+	const focusLater = autoFocus && inSheet && Platform.OS === "android";
+	const focusNow = useSheetStore((state) => focusLater && state.modalShown);
 	const {
 		field: { ref, value, onChange, onBlur },
 		fieldState,
@@ -18,8 +18,8 @@ export default function TextField({ form, name, label, hint, warning, next, auto
 	const { setFocus } = form;
 
 	useEffect(() => {
-		if (autoFocus && mayFocus) setFocus(name);
-	}, [autoFocus, mayFocus, setFocus, name]);
+		if (focusNow) setFocus(name);
+	}, [focusNow, setFocus, name]);
 
 	const onReturn = next
 		? { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => setFocus(next) }
@@ -34,7 +34,7 @@ export default function TextField({ form, name, label, hint, warning, next, auto
 				invalid={fieldState.invalid}
 				onChangeText={(text) => onChange(text)}
 				onBlur={onBlur}
-				autoFocus={autoFocus && mayFocus}
+				autoFocus={autoFocus && !focusLater}
 				{...(!props.multiline && onReturn)}
 				autoCorrect={false}
 				autoComplete="off"

@@ -15,3 +15,8 @@ export function isStrayTap(control, x, y) {
 	last = x ? { control, x, y, time } : {};
 	return false;
 }
+
+/** Two taps with typing between them are not a double tap. */
+export function forgetLastTap() {
+	last = {};
+}

@@ -41,4 +41,4 @@ function PartyCard({ party, columns, onSeat }) {
 
 export default memo(PartyCard);
 
-const styles = StyleSheet.create({ cell: { padding: 4 } });
+const styles = StyleSheet.create({ cell: { padding: 4, contain: "content" } });

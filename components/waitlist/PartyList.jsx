@@ -1,7 +1,11 @@
-import { ascending } from "@porchlight/domain/lists.js";
 import { isUnread } from "@porchlight/domain/messages.js";
-import { isOpen, matchesSearch, partiesOnList } from "@porchlight/domain/parties.js";
-import { useCallback, useState } from "react";
+import {
+	doneParties,
+	matchesSearch,
+	openParties,
+	partiesOnList,
+} from "@porchlight/domain/parties.js";
+import { useCallback, useDeferredValue, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
@@ -15,22 +19,28 @@ import NoParties from "./NoParties.jsx";
 import PartyCard from "./PartyCard.jsx";
 import PartySheet from "./PartySheet.jsx";
 
+const LISTS = { waiting: partiesOnList, done: doneParties };
+
+function countUnreadInDone(view) {
+	const listed = new Set(partiesOnList(view).map(({ id }) => id));
+	return view.messages.filter((message) => isUnread(message) && !listed.has(message.partyId))
+		.length;
+}
+
 export default function PartyList({ columns = 1, onSeat, style }) {
 	const styles = useStyles();
 	const [list, setList] = useState("waiting");
 	const [search, setSearch] = useState("");
-	const [parties, messages] = useRestaurant((view) => [view.parties, view.messages]);
-	const waiting = partiesOnList({ parties, messages });
-	const done = parties
-		.filter((party) => !isOpen(party))
-		.sort(ascending((party) => party.closedAt))
-		.reverse();
-	const unreadInDone = messages.filter(
-		(message) => isUnread(message) && !waiting.some(({ id }) => id === message.partyId),
+	const matching = useRestaurant((view, now) =>
+		LISTS[list](view, now).filter((party) => !search || matchesSearch(party, search)),
 	);
-	const shown = (list === "waiting" ? waiting : done).filter(
-		(party) => !search || matchesSearch(party, search),
-	);
+	const [openCount, unreadInDone] = useRestaurant((view) => [
+		openParties(view).length,
+		countUnreadInDone(view),
+	]);
+	// A row leaves a frame late, so that drawing the one that scrolls in does not hold up the tap.
+	const settled = useDeferredValue(matching);
+	const shown = matching.length < settled.length ? settled : matching;
 
 	const renderItem = useCallback(
 		({ item }) => <PartyCard party={item} columns={columns} onSeat={onSeat} />,
@@ -51,11 +61,11 @@ export default function PartyList({ columns = 1, onSeat, style }) {
 						value={list}
 						onChange={setList}
 						options={[
-							{ value: "waiting", label: `Waiting ${parties.length - done.length}` },
+							{ value: "waiting", label: `Waiting ${openCount}` },
 							{ value: "done", label: "Done" },
 						]}
 					/>
-					<Badge count={unreadInDone.length} />
+					<Badge count={unreadInDone} />
 				</View>
 				<SearchBox
 					label="Find by name or phone"

@@ -15,7 +15,7 @@ import TextField from "../ui/TextField.jsx";
 import { usePartyForm } from "./usePartyForm.jsx";
 
 const QUICK_SIZES = numberOptions([1, 2, 3, 4, 5, 6, 7, 8]);
-const QUICK_SIZES_ON_PHONE = 6;
+const QUICK_SIZES_ON_PHONE = QUICK_SIZES.slice(0, 6);
 
 export default function PartySheet({ party, onAdded }) {
 	const form = usePartyForm(party, onAdded);
@@ -65,7 +65,7 @@ export default function PartySheet({ party, onAdded }) {
 				<Pills
 					fill
 					label="Quick sizes"
-					options={isPhone ? QUICK_SIZES.slice(0, QUICK_SIZES_ON_PHONE) : QUICK_SIZES}
+					options={isPhone ? QUICK_SIZES_ON_PHONE : QUICK_SIZES}
 					value={size}
 					onChange={form.setSize}
 				/>

@@ -4,6 +4,7 @@ import { placeInLine } from "@porchlight/domain/parties.js";
 import { formatPhone, requirePhone } from "@porchlight/domain/phone.js";
 import { quoteFor, USUAL_PARTY_SIZE } from "@porchlight/domain/quote.js";
 import { useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { useCheckedForm } from "../../hooks/useCheckedForm.js";
 import { useProfile, useSync } from "../../hooks/useRestaurant.js";
 import { newId } from "../../services/ids.js";
@@ -57,12 +58,10 @@ export function usePartyForm(party, onAdded) {
 	);
 	const form = useCheckedForm(partyForm(country), { defaultValues }, party ? edit : add);
 
-	return {
-		...form,
-		setSize(size) {
-			form.setValue("size", size, { shouldValidate: true });
-			if (quoteFollowsSize) form.setValue("quotedMin", quote(size));
-		},
-		keepQuote: () => setQuoteFollowsSize(false),
-	};
+	const setSize = useLatestCallback((size) => {
+		form.setValue("size", size, { shouldValidate: true });
+		if (quoteFollowsSize) form.setValue("quotedMin", quote(size));
+	});
+
+	return { ...form, setSize, keepQuote: () => setQuoteFollowsSize(false) };
 }

@@ -49,7 +49,7 @@ const api = {
 	patch: answer,
 	request: ({ url, method }) => (method ? new Promise(() => {}) : answer(url)),
 };
-const push = { register: jest.fn(async () => null), notify: jest.fn() };
+const push = { register: jest.fn(async () => null), notify: jest.fn(), clear: jest.fn() };
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(200));
 const fire = (...event) => settle(fireEvent(...event));

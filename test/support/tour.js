@@ -38,6 +38,7 @@ async function firstDay({ server, open, stop }) {
 	await stop("setup", app);
 	await app.tap("Create restaurant");
 	for (const step of [1, 2, 3, 4, 5]) {
+		await app.text(`Step ${step} of 5`).waitFor();
 		await expect(app.page.getByRole("heading", { level: 2 })).toBeInViewport({ ratio: 1 });
 		await app.page.getByRole("heading", { level: 2 }).tap({ trial: true });
 		await stop(`training-${step}`, app);
