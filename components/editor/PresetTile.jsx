@@ -30,7 +30,12 @@ export default function PresetTile({ preset, chosen, style, ...touch }) {
 					/>
 				</View>
 			</View>
-			<Text variant="caption" tone={chosen ? "amber" : "muted"} numberOfLines={1}>
+			<Text
+				variant="caption"
+				tone={chosen ? "amber" : "muted"}
+				numberOfLines={1}
+				style={styles.name}
+			>
 				{preset.name}
 			</Text>
 		</Touchable>
@@ -46,6 +51,8 @@ const useStyles = themedStyles(({ space, radius }) => ({
 		borderColor: "transparent",
 		borderRadius: radius.md,
 	},
+	// Five have to fit across a phone at any text size.
+	name: { fontSize: 13 },
 	picture: {
 		...PICTURE,
 		alignItems: "center",

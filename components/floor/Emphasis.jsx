@@ -1,7 +1,7 @@
 import { useTheme } from "../../hooks/useTheme.js";
 import Furniture from "./Furniture.jsx";
 
-/** Rings the `forward` tables and veils the `dimmed` ones, on top of the drawing, which stays as it is. */
+/** Rings the `forward` tables and veils the `dimmed` ones, without drawing the tables themselves again. */
 export default function Emphasis({ forward = [], dimmed = [], tone = "amber" }) {
 	const { color, ink } = useTheme();
 	const { veil } = color;
@@ -14,7 +14,8 @@ export default function Emphasis({ forward = [], dimmed = [], tone = "amber" }) 
 			/>
 			<Furniture
 				testID="forward"
-				borderWidth={5}
+				borderWidth={9}
+				zIndex={-1}
 				pieces={forward.map((table) => ({ table, fill: "none", border: ink[tone] }))}
 			/>
 		</>

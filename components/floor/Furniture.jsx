@@ -26,7 +26,7 @@ const joined = (parts, colorsOf) =>
  * Tables and chairs, from `pieces` of `{ table, fill, border, chairs, taken?, takenChairs? }`.
  * Those that share a colour share a path, so a full room is a few dozen elements and not thousands.
  */
-export default function Furniture({ pieces, borderWidth = 2, testID }) {
+export default function Furniture({ pieces, borderWidth = 2, zIndex, testID }) {
 	const screen = useLayout();
 	if (pieces.length === 0) return null;
 
@@ -50,7 +50,7 @@ export default function Furniture({ pieces, borderWidth = 2, testID }) {
 		<View
 			aria-hidden
 			testID={testID}
-			style={[styles.drawing, { left: x, top: y, transform: [{ scale }] }]}
+			style={[styles.drawing, { left: x, top: y, zIndex, transform: [{ scale }] }]}
 		>
 			<Svg width={width} height={height} viewBox={`${x} ${y} ${width * scale} ${height * scale}`}>
 				{joined(

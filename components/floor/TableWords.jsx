@@ -50,7 +50,7 @@ function TableWords({ table, tone, fill, icon, caption, note, tag, name, pressed
 		>
 			<Text allowFontScaling={false} style={[styles.label, sized(labelSize)]}>
 				{icon && <Icon name={icon} size={labelSize * 0.68} color={tone.ink} />}
-				{icon ? `\u200a${label}` : label}
+				{icon ? `\u2009${label}` : label}
 			</Text>
 			<Text
 				allowFontScaling={false}

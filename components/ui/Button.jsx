@@ -37,7 +37,7 @@ function Button({ label, icon, main, quiet, tone, busy, grow, style, onPress, ..
 			) : (
 				icon && <Icon name={icon} size={18} tone={ink} />
 			)}
-			<Text variant="strong" tone={ink} numberOfLines={1}>
+			<Text variant="strong" tone={ink} numberOfLines={1} style={main && styles.overGradient}>
 				{label}
 			</Text>
 		</Touchable>
@@ -68,6 +68,7 @@ const useStyles = themedStyles(({ color, brand, space, radius, target }) => ({
 		backgroundColor: brand.amber,
 		overflow: "hidden",
 	},
+	overGradient: { position: "relative" },
 	quiet: { borderColor: "transparent", backgroundColor: "transparent" },
 	grow: { flexGrow: 1, flexShrink: 1 },
 }));

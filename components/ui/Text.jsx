@@ -25,6 +25,7 @@ function Text({ variant = "body", tone = "plain", centered, grow, tabular, style
 export default memo(Text);
 
 const useStyles = themedStyles(({ type, ink }) => ({
+	// Static, which spares a browser a layer for each piece of text.
 	...mapValues(type, (face) => ({ ...face, position: "static", flexShrink: 1 })),
 	...mapValues(ink, (color) => ({ color })),
 	centered: { textAlign: "center" },

@@ -84,7 +84,11 @@ export default function Conversation({ party }) {
 	return (
 		<Sheet
 			title={party.name}
-			subtitle={[status, `party of ${party.size}`, party.phone && formatPhone(party.phone, country)]
+			subtitle={[
+				status,
+				`party of ${party.size}`,
+				party.phone && formatPhone(party.phone, country).replaceAll(" ", "\u00a0"),
+			]
 				.filter(Boolean)
 				.join(" · ")}
 			unsaved={hasDraft && canText(party)}

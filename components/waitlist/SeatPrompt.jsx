@@ -23,8 +23,8 @@ export default function SeatPrompt({ party, server, table, onCancel, style }) {
 					{isSeated(party) ? "Move" : "Seat"} {party.name}, party of {party.size}
 				</Text>
 				<Text variant="label" tone="amber" numberOfLines={1}>
+					{server && `Next up: ${server.name} ${table ? `★ ${table.label}` : "(no table fits)"} · `}
 					Tap a table
-					{server && ` · Next up: ${server.name} ${table ? `★ ${table.label}` : "(no table fits)"}`}
 				</Text>
 			</Stack>
 			<Button label="Cancel" aria-label="Cancel seating" onPress={cancel} />

@@ -3,7 +3,6 @@ import { addRoom } from "@porchlight/domain/rules/rooms.js";
 import { addServer } from "@porchlight/domain/rules/servers.js";
 import { MINUTE, shiftTime } from "@porchlight/domain/time.js";
 import { eq } from "drizzle-orm";
-import moment from "moment-timezone";
 import { findOrCreateUser } from "../../server/accounts/users.js";
 import { members, restaurants } from "../../server/database/schema.js";
 import { createRestaurant } from "../../server/restaurants/createRestaurant.js";
@@ -17,7 +16,7 @@ import { SERVICE_BEGAN, stageService } from "./service.js";
 const DEMO = {
 	id: "demo",
 	name: "Juniper & Rye",
-	timeZone: moment.tz.guess(),
+	timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
 	country: "US",
 	capacity: 90,
 	defaultQuoteMin: 20,

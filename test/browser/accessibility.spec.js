@@ -15,6 +15,16 @@ const RUNS = [
 	[guestPages, PHONE, "light"],
 ];
 
+// axe does not see a label that its own button's background is drawn over.
+const coveredLabels = () =>
+	[...document.querySelectorAll("button > [dir]")]
+		.filter((label) => {
+			const { x, y, width, height } = label.getBoundingClientRect();
+			const onTop = document.elementFromPoint(x + width / 2, y + height / 2);
+			return onTop?.parentElement === label.parentElement && !onTop.textContent;
+		})
+		.map((label) => label.textContent);
+
 for (const [tour, screen, scheme] of RUNS) {
 	// The guest pages are held to every rule, and the app to the serious ones.
 	const matters = ({ impact }) => tour === guestPages || ["serious", "critical"].includes(impact);
@@ -36,6 +46,7 @@ for (const [tour, screen, scheme] of RUNS) {
 					.filter(matters)
 					.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 				expect.soft(found, place).toEqual([]);
+				expect.soft(await page.evaluate(coveredLabels), place).toEqual([]);
 				expect
 					.soft(await page.evaluate(() => document.documentElement.scrollWidth), place)
 					.toBe(screen.viewport.width);

@@ -89,7 +89,8 @@ async function hostStand({ server, manager, open, stop }) {
 	await app.text("100/100").waitFor();
 	await app.addParty("Sam");
 	await stop("upgrade", app);
-	await app.sheet.tap("Upgrade");
+	// It stands where the last button did, so a tap this soon would be taken for half of a double tap.
+	await app.sheet.button("Upgrade").press("Enter");
 	await visitSheet("license-key", app.sheet.field("License key"));
 	await app.page.context().setOffline(true);
 	await app.radio(/^Waiting/).tap();
