@@ -4,7 +4,7 @@ import { doneListStart } from "./snapshot.js";
 import { foldForSearch } from "./text.js";
 import { elapsedMinutes, MINUTE, msBetween } from "./time.js";
 
-export const OPEN_STATUSES = ["waiting", "notified", "confirmed"];
+const OPEN_STATUSES = ["waiting", "notified", "confirmed"];
 export const REMOVED_STATUSES = ["cancelled", "noshow"];
 export const PARTY_STATUSES = [...OPEN_STATUSES, "seated", ...REMOVED_STATUSES];
 

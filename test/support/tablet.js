@@ -16,7 +16,7 @@ const EAGER = {
 };
 
 /** AsyncStorage's interface, in memory. Name a method in `broken` to make it fail. */
-export function memoryStorage(contents = {}) {
+function memoryStorage(contents = {}) {
 	const items = new Map(Object.entries(contents));
 	const broken = new Set();
 	const methods = {

@@ -195,6 +195,7 @@ button {
 	font-weight: 600;
 	cursor: pointer;
 	touch-action: manipulation;
+	-webkit-tap-highlight-color: transparent;
 }
 
 button:active,
