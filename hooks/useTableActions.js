@@ -1,6 +1,7 @@
 import { nudge } from "@porchlight/domain/floor/arrange.js";
-import { boxAround, boxHolds, vectorBetween } from "@porchlight/domain/floor/geometry.js";
+import { boxAround, boxHolds, grown, vectorBetween } from "@porchlight/domain/floor/geometry.js";
 import { labelDispenser, nextLabel } from "@porchlight/domain/floor/labels.js";
+import { AISLE } from "@porchlight/domain/floor/measures.js";
 import { layOutRow, placeCopies, placeInFreeSpot } from "@porchlight/domain/floor/placement.js";
 import { findById } from "@porchlight/domain/lists.js";
 import { tablesInRoom } from "@porchlight/domain/tables.js";
@@ -32,7 +33,7 @@ function tableActions(sync, history, roomId, view) {
 		}));
 		if (!save(tables)) return undefined;
 		editor().select(tables.map(({ id }) => id));
-		if (!boxHolds(view.boxInView(), boxAround(tables))) view.fit(roomTables());
+		if (!boxHolds(view.boxInView(), grown(boxAround(tables), AISLE - 1))) view.fit(roomTables());
 		return tables;
 	}
 

@@ -21,14 +21,14 @@ const chartTheme = ({ color, font }) => ({
 });
 
 /** Bars for each of `series` over labelled `rows`. A null is a gap. The legend gives the tapped row's values. */
-export default function Chart({ rows, series, format, empty }) {
+export default function Chart({ rows, series, unit: { format, shortestAxis }, empty }) {
 	const styles = useStyles();
 	const theme = useTheme();
 	const [width, setWidth] = useState(0);
 	const [tappedLabel, setTappedLabel] = useState(null);
 	const tapped = rows.find((row) => row.label === tappedLabel);
-	if (!rows.some((row) => series.some(({ yKey }) => row[yKey] > 0)))
-		return <Text tone="muted">{empty}</Text>;
+	const highest = Math.max(0, ...rows.flatMap((row) => series.map(({ yKey }) => row[yKey])));
+	if (highest === 0) return <Text tone="muted">{empty}</Text>;
 
 	return (
 		<Stack gap="none">
@@ -57,6 +57,7 @@ export default function Chart({ rows, series, format, empty }) {
 						legend={false}
 						barRadius={3}
 						barWidthRatio={0.72 * Math.min(1, rows.length / ROWS_FOR_FULL_BARS)}
+						yDomain={{ min: 0, max: Math.max(highest, shortestAxis), nice: true }}
 						formatYLabel={format}
 						interaction={{
 							onSelect: ({ raw }) => setTappedLabel(raw.label),

@@ -18,7 +18,7 @@ export default function GuestsByServer({ servers }) {
 					<Text grow numberOfLines={1}>
 						{server.name}
 					</Text>
-					<Text variant="strong">{COUNT(server.guests)}</Text>
+					<Text variant="strong">{COUNT.format(server.guests)}</Text>
 				</Stack>
 				<Meter
 					share={server.guests / servers[0].guests}

@@ -15,7 +15,7 @@ export default function Headlines({ totals }) {
 	const styles = useStyles();
 	return (
 		<Stack row wrap gap="lg" style={styles.strip}>
-			{FIGURES.map(([label, field, format]) => (
+			{FIGURES.map(([label, field, { format }]) => (
 				<Stack key={field} gap="none" role="group" aria-label={label} style={styles.figure}>
 					<Text variant="figure" tone="amber">
 						{format(totals[field])}

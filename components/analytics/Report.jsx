@@ -51,26 +51,16 @@ function Report({ report }) {
 			<Headlines totals={totals} />
 			<Stack row wrap gap="lg" style={styles.cards}>
 				<Card title="Wait by hour" style={styles.card}>
-					<Chart rows={hours} series={WAITS} format={MINUTES} empty="No one has been seated yet." />
+					<Chart rows={hours} series={WAITS} unit={MINUTES} empty="No waits in this range." />
 				</Card>
 				<Card title="Wait by weekday" style={styles.card}>
-					<Chart
-						rows={weekdays}
-						series={WAITS}
-						format={MINUTES}
-						empty="No one has been seated yet."
-					/>
+					<Chart rows={weekdays} series={WAITS} unit={MINUTES} empty="No waits in this range." />
 				</Card>
 				<Card title="Parties a day" style={styles.card}>
-					<Chart rows={days} series={PARTIES} format={COUNT} empty="No parties in this range." />
+					<Chart rows={days} series={PARTIES} unit={COUNT} empty="No parties in this range." />
 				</Card>
 				<Card title="No-show rate" style={styles.card}>
-					<Chart
-						rows={days}
-						series={NO_SHOWS}
-						format={PERCENT}
-						empty="No no-shows in this range."
-					/>
+					<Chart rows={days} series={NO_SHOWS} unit={PERCENT} empty="No no-shows in this range." />
 				</Card>
 				{hours.length > 0 && (
 					<Card

@@ -10,7 +10,7 @@ const NONE = [];
 const MARGIN = 8;
 const WIDTH = 420;
 
-/** Over a phone's title bar or a tablet's map legend, where they cover nothing that a host taps. */
+/** Over the title bar or a tablet's map legend, clear of the list's rows and the tables. */
 export default function Toasts({ overSheet }) {
 	// A frame behind the change that it reports, so that the change itself is not held up.
 	const toasts = useDeferredValue(
@@ -19,22 +19,24 @@ export default function Toasts({ overSheet }) {
 	);
 	const { isPhone, width } = useLayout();
 	const insets = useSafeAreaInsets();
-	// With a sheet open, the keyboard may cover the bottom.
-	const place =
-		isPhone || overSheet ? { top: insets.top + MARGIN / 2 } : { bottom: insets.bottom + MARGIN };
-	return (
-		<Stack
-			gap="xs"
-			style={[
-				styles.toasts,
-				place,
-				{ right: insets.right + MARGIN, width: Math.min(WIDTH, width - MARGIN * 2) },
-			]}
-		>
-			{toasts.map((toast) => (
+	const size = { width: Math.min(WIDTH, width - MARGIN * 2) };
+	// With a sheet open, the keyboard may cover the bottom. The legend has room for only one.
+	const goesOnTop = ({ slot }) => isPhone || overSheet || slot !== "outcome";
+	const pile = (shown, place) => (
+		<Stack gap="xs" style={[styles.toasts, size, place]}>
+			{shown.map((toast) => (
 				<Toast key={toast.slot} {...toast} />
 			))}
 		</Stack>
+	);
+	return (
+		<>
+			{pile(toasts.filter(goesOnTop), { top: insets.top + MARGIN / 2, left: insets.left + MARGIN })}
+			{pile(
+				toasts.filter((toast) => !goesOnTop(toast)),
+				{ bottom: insets.bottom + MARGIN / 2, right: insets.right + MARGIN },
+			)}
+		</>
 	);
 }
 

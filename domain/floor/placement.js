@@ -31,20 +31,15 @@ function firstGap({ w, h }, area, obstacles) {
 	return undefined;
 }
 
-/** Moves new tables together to a free spot: in view if there is one, else anywhere in the room. */
+/** Moves new tables together to a free spot: in view, else below it, else anywhere in the room. */
 export function placeInFreeSpot(newcomers, tables, view) {
 	const box = boxAround(newcomers);
 	const obstacles = tables.map(boxOf);
 	// The wider margin at the top is for the handle that turns the table.
 	const comfortable = { ...grown(view, -AISLE), y: view.y + AISLE * 2, h: view.h - AISLE * 3 };
-	const spot =
-		firstGap(box, comfortable, obstacles) ??
-		firstGap(
-			box,
-			{ ...comfortable, w: Math.max(comfortable.w, box.w + GRID), h: ROOM_BOX.h },
-			obstacles,
-		) ??
-		firstGap(box, ROOM_BOX, obstacles);
+	const below = { ...comfortable, w: Math.max(comfortable.w, box.w + GRID), h: ROOM_BOX.h };
+	const gapIn = (area) => firstGap(box, area, obstacles);
+	const spot = gapIn(comfortable) ?? gapIn(below) ?? gapIn(ROOM_BOX);
 	const wanted = spot ? vectorBetween(box, spot) : vectorBetween(centerOf(box), centerOf(view));
 	return newcomers.map((table) => moved(table, offsetInRoom(box, wanted)));
 }

@@ -12,6 +12,7 @@ import {
 	winsTable,
 } from "../tables.js";
 import { laterOf } from "../time.js";
+import { readMessages } from "./messages.js";
 import { requireOpenParty } from "./parties.js";
 
 export function requireSeatable(table, [warning], override) {
@@ -38,6 +39,8 @@ function placeParty(snapshot, party, args, context) {
 		});
 	}
 	return {
+		// The guests are here, so what they texted on the way needs no badge.
+		...readMessages(snapshot, { partyId: party.id, through: seatedAt }, context),
 		tables,
 		parties: [
 			{ ...party, status: "seated", seatedAt, closedAt: seatedAt, tableId: args.tableId, shiftId },

@@ -61,7 +61,7 @@ for (const release of readdirSync(RELEASES)) {
 		await expect(app.group("Priya")).toContainText("Opted out of texts");
 		await expect(app.text(/^4 parties this month/)).toBeVisible();
 		await app.radio("Done").tap();
-		await app.tap("Message José 👍, 1 unread");
+		await app.tap("Message José 👍");
 		await expect(app.sheet.frame).toContainText(/on the list.*table is ready.*omw/);
 		await app.sheet.tap("Close");
 		await app.goTo("Analytics");

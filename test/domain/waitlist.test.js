@@ -53,6 +53,12 @@ describe("a party on the list", () => {
 		expect(() => evening.act("retryMessage", { messageId: id })).toThrow("can't be sent again");
 	});
 
+	test("seating it clears the badge of what it texted on the way", () => {
+		reply("omw");
+		evening.addTable("T1");
+		expect(evening.seat("Sam", "T1").messages).toMatchObject([{ body: "omw", read: true }]);
+	});
+
 	test("one with no phone is notified without a text", () => {
 		evening.addParty("Walt");
 		expect(evening.act("notifyParty", { partyId: "Walt" })).toMatchObject({
