@@ -17,7 +17,7 @@ export function usePartyActions(party) {
 		if (isDoubleTap || !act("notifyParty", { partyId })) return;
 		const call = (body) => showToast({ tone: "amber", title: `Call out for ${name}`, body });
 		if (!canText(party)) call("This party can't be texted.");
-		else if (!sync.store.getState().online) call("The text goes out only when you're back online.");
+		else if (!sync.store.getState().online) call("The text waits for a connection.");
 	}
 
 	function restore() {
