@@ -1,11 +1,11 @@
 import nodemailer from "nodemailer";
+import { isLoopback } from "../loopback.js";
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const TIMEOUT_MS = "7000";
 
 export function createMailer({ SMTP_URL, MAIL_FROM }) {
 	const url = new URL(SMTP_URL);
-	url.searchParams.set(LOOPBACK.test(url.hostname) ? "ignoreTLS" : "requireTLS", "true");
+	url.searchParams.set(isLoopback(url) ? "ignoreTLS" : "requireTLS", "true");
 	for (const timeout of ["dnsTimeout", "connectionTimeout", "greetingTimeout", "socketTimeout"]) {
 		url.searchParams.set(timeout, TIMEOUT_MS);
 	}

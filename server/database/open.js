@@ -3,6 +3,7 @@ import { drizzle } from "drizzle-orm/mysql2";
 import { migrate } from "drizzle-orm/mysql2/migrator";
 import mysql from "mysql2/promise";
 import { SetupError } from "../command.js";
+import { isLoopback } from "../loopback.js";
 
 const migrationsFolder = fileURLToPath(new URL("migrations", import.meta.url));
 
@@ -10,18 +11,22 @@ export const drizzleOn = (client) => drizzle(client, { casing: "snake_case" });
 
 export const databaseName = (url) => decodeURIComponent(new URL(url).pathname.slice(1));
 
-function explain({ code }, url) {
+// Without TLS, a password for MySQL 8 is encrypted with a key that the server has to be trusted to send.
+const addressOf = (url) => ({ uri: url, allowPublicKeyRetrieval: isLoopback(url) });
+
+function explain({ code, syscall, message }, url) {
 	const { host, username } = new URL(url);
 	if (code === "ER_BAD_DB_ERROR")
 		return `MySQL at ${host} has no database "${databaseName(url)}": create it, or`;
 	if (code?.includes("ACCESS_DENIED"))
 		return `MySQL at ${host} refused the user "${username}" or the password:`;
+	if (message && !syscall) return `MySQL at ${host} can't be used (${message}):`;
 	return `MySQL isn't answering at ${host}: start it, or`;
 }
 
 /** Lends `work` a connection of its own, outside any pool. */
 export async function withConnection(url, work) {
-	const connection = await mysql.createConnection(url).catch((error) => {
+	const connection = await mysql.createConnection(addressOf(url)).catch((error) => {
 		throw new SetupError(
 			`${explain(error, url)} set DATABASE_URL to mysql://user:password@host:port/database.`,
 		);
@@ -46,7 +51,7 @@ async function runMigrations(connection) {
 export async function openDatabase(url) {
 	await withConnection(url, runMigrations);
 	const pool = mysql.createPool({
-		uri: url,
+		...addressOf(url),
 		timezone: "Z",
 		connectionLimit: 20,
 		connectTimeout: 5000,

@@ -15,10 +15,16 @@ async function keepPage(page, parts) {
 	}
 }
 
+async function fetchFresh(request) {
+	const response = await fetch(request);
+	if (response.status === 404) await caches.delete(pathOf(request.url));
+	return response;
+}
+
+// Only for guest pages. The app's page must never be stored without the script that it names.
 async function fetchAndStore(request) {
 	const path = pathOf(request.url);
-	const response = await fetch(request);
-	if (response.status === 404) await caches.delete(path);
+	const response = await fetchFresh(request);
 	if (response.ok && (await caches.has(path)))
 		await (await caches.open(path)).put(path, response.clone());
 	return response;
@@ -29,7 +35,7 @@ async function freshOrStored(request) {
 	if (!stored) return fetch(request);
 	if (stored.headers.get("Cache-Control").includes("immutable")) return stored;
 	return Promise.race([
-		fetchAndStore(request).then(
+		fetchFresh(request).then(
 			(response) => (response.status >= 500 ? stored : response),
 			() => stored,
 		),
