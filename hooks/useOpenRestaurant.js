@@ -6,6 +6,7 @@ import { AppState } from "react-native";
 import { newId } from "../services/ids.js";
 import { createSync } from "../services/sync/createSync.js";
 import { clearRestaurantData } from "../services/sync/deviceStorage.js";
+import { leaveSeatMode, leaveSeatModeIfOvertaken } from "../stores/useSeatModeStore.js";
 import { useSessionStore } from "../stores/useSessionStore.js";
 import { closeSheet } from "../stores/useSheetStore.js";
 import { hideRestaurantToasts, showToast } from "../stores/useToastStore.js";
@@ -42,6 +43,7 @@ export function useOpenRestaurant(restaurantId, tell) {
 			newId,
 			tell: { ...tell, lostAccess },
 		});
+		const stopWatchingSeatMode = sync.store.subscribe(leaveSeatModeIfOvertaken);
 		sync.open().then(() => setOpened(sync));
 		const ticker = setInterval(sync.tick, TICK_MS);
 		const foreground = AppState.addEventListener(
@@ -54,7 +56,9 @@ export function useOpenRestaurant(restaurantId, tell) {
 			clearInterval(ticker);
 			foreground.remove();
 			stopWatchingNetwork();
+			stopWatchingSeatMode();
 			closeSheet();
+			leaveSeatMode();
 			hideRestaurantToasts();
 			push.clear();
 			sync.close();

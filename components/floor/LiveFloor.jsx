@@ -1,9 +1,8 @@
-import { findById } from "@porchlight/domain/lists.js";
 import { isFree } from "@porchlight/domain/tables.js";
 import { useState } from "react";
 import useLatestCallback from "use-latest-callback";
 import { useSync } from "../../hooks/useRestaurant.js";
-import { useSeatModeStore } from "../../stores/useSeatModeStore.js";
+import { partyToSeat } from "../../stores/useSeatModeStore.js";
 import { openSheet } from "../../stores/useSheetStore.js";
 import Stack from "../ui/Stack.jsx";
 import Availability from "./Availability.jsx";
@@ -23,7 +22,7 @@ export default function LiveFloor({ onSeated }) {
 
 	// In seat mode a table that is in use still opens, so that it can be cleared and then chosen.
 	const tapTable = useLatestCallback((table) => {
-		const party = findById(sync.view().parties, useSeatModeStore.getState().partyId);
+		const party = partyToSeat(sync.view());
 		if (party && isFree(table)) seatParty(party, table, onSeated);
 		else openSheet(<TableSheet tableId={table.id} />);
 	});

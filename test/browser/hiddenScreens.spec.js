@@ -1,0 +1,39 @@
+import { expect, test } from "../support/browser.js";
+import { PHONE, TABLET } from "../support/chromium.js";
+
+// A screen that is out of sight stays mounted, on the data that it last showed.
+
+for (const [kind, device] of Object.entries({ tablet: TABLET, phone: PHONE })) {
+	test(`a party that came after a look at the other tabs can be seated and moved, on a ${kind}`, async ({
+		manager,
+		open,
+	}) => {
+		for (const label of ["T1", "T2"]) await manager.addTable(label);
+		const app = await open(manager, device);
+		for (const tab of ["Floor", "Servers"]) {
+			await app.goTo(tab);
+			await app.table("T1").waitFor();
+		}
+		await app.goTo("Waitlist");
+		await app.addParty("Sam");
+		await app.seat("Sam", "T1");
+		await expect(app.text("2/80 seated")).toBeVisible();
+
+		await app.goTo("Floor");
+		await manager.seat(await manager.addParty("Priya"), await manager.addTable("T3"));
+		await expect(app.table("T3")).toContainText("Priya");
+		await app.changeTable("T3", "Move to another table");
+		await app.table("T2").tap();
+		await expect(app.table("T2")).toContainText("Priya");
+	});
+}
+
+test("seat mode ends for good when another tablet seats the party", async ({ manager, open }) => {
+	const [sam, table] = [await manager.addParty("Sam"), await manager.addTable("T1")];
+	const app = await open(manager);
+	await app.tap("Seat Sam");
+	await manager.seat(sam, table);
+	await expect(app.text("2/80 seated")).toBeVisible();
+	await manager.post(`/parties/${sam}/restore`);
+	await expect(app.text("0/80 seated")).toBeVisible();
+});
