@@ -5,8 +5,8 @@ import ServersScreen from "../components/screens/ServersScreen.jsx";
 import SettingsScreen from "../components/screens/SettingsScreen.jsx";
 import WaitlistScreen from "../components/screens/WaitlistScreen.jsx";
 import BottomTabs from "../components/shell/BottomTabs.jsx";
+import { sceneLayout } from "../components/shell/Scene.jsx";
 import TabCapsule from "../components/shell/TabCapsule.jsx";
-import TabScene from "../components/shell/TabScene.jsx";
 import TitleBar from "../components/shell/TitleBar.jsx";
 import Screen from "../components/ui/Screen.jsx";
 import { useLayout } from "../hooks/useLayout.js";
@@ -20,7 +20,6 @@ const tabsAbove = (navigator) => (
 		<TabCapsule {...navigator} />
 	</TitleBar>
 );
-const scene = (screen) => <TabScene {...screen} />;
 
 export default function MainTabs() {
 	const { isPhone, isWide } = useLayout();
@@ -31,11 +30,16 @@ export default function MainTabs() {
 			{below && <TitleBar />}
 			<Tab.Navigator
 				tabBar={below ? tabsBelow : tabsAbove}
-				screenLayout={scene}
+				screenLayout={sceneLayout}
 				screenOptions={{ headerShown: false, tabBarPosition: below ? "bottom" : "top" }}
 			>
 				<Tab.Screen name="Waitlist" component={WaitlistScreen} options={{ icon: "people" }} />
-				<Tab.Screen name="Floor" component={FloorScreen} options={{ icon: "grid" }} />
+				{/* A phone seats its parties there, so it has the floor ready. */}
+				<Tab.Screen
+					name="Floor"
+					component={FloorScreen}
+					options={{ icon: "grid", lazy: !isPhone }}
+				/>
 				<Tab.Screen name="Servers" component={ServersScreen} options={{ icon: "restaurant" }} />
 				{isManager && (
 					<Tab.Screen

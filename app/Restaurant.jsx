@@ -5,6 +5,9 @@ import FirstLoad from "../components/shell/FirstLoad.jsx";
 import { useOpenRestaurant } from "../hooks/useOpenRestaurant.js";
 import { SyncContext } from "../hooks/useRestaurant.js";
 import { useServices } from "../hooks/useServices.js";
+import { ShownStoresContext } from "../hooks/useShownStore.js";
+import { usePreferencesStore } from "../stores/usePreferencesStore.js";
+import { useSeatModeStore } from "../stores/useSeatModeStore.js";
 import RestaurantStack from "./RestaurantStack.jsx";
 
 export default function Restaurant({ restaurantId }) {
@@ -13,13 +16,19 @@ export default function Restaurant({ restaurantId }) {
 		restaurantId,
 		useMemo(() => announcementsThrough(push), [push]),
 	);
+	const stores = useMemo(
+		() => ({ sync: sync?.store, seatMode: useSeatModeStore, preferences: usePreferencesStore }),
+		[sync],
+	);
 	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 	if (!sync) return null;
 	return (
 		<SyncContext value={sync}>
-			<FirstLoad>
-				<RestaurantStack />
-			</FirstLoad>
+			<ShownStoresContext value={stores}>
+				<FirstLoad>
+					<RestaurantStack />
+				</FirstLoad>
+			</ShownStoresContext>
 		</SyncContext>
 	);
 }

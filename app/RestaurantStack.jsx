@@ -1,9 +1,11 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
+import { Platform } from "react-native";
 import EditorScreen from "../components/screens/manager/EditorScreen.jsx";
 import RestaurantsScreen from "../components/screens/RestaurantsScreen.jsx";
 import TrainingScreen from "../components/screens/TrainingScreen.jsx";
+import { sceneLayout } from "../components/shell/Scene.jsx";
 import Overlays from "../components/ui/Overlays.jsx";
 import { useIsManager } from "../hooks/useRestaurant.js";
 import { useTheme } from "../hooks/useTheme.js";
@@ -11,6 +13,12 @@ import { usePreferencesStore } from "../stores/usePreferencesStore.js";
 import MainTabs from "./MainTabs.jsx";
 
 const { Navigator, Screen } = createNativeStackNavigator();
+
+const OPTIONS = {
+	headerShown: false,
+	// Under any other presentation a browser drops the tabs' layout, and Done has to wait for it.
+	presentation: Platform.select({ web: "transparentModal" }),
+};
 
 export default function RestaurantStack() {
 	const { scheme, color } = useTheme();
@@ -26,11 +34,8 @@ export default function RestaurantStack() {
 	);
 	return (
 		<NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-			<Navigator
-				initialRouteName={trainingDone ? "Main" : "Training"}
-				screenOptions={{ headerShown: false }}
-			>
-				<Screen name="Main" component={MainTabs} />
+			<Navigator initialRouteName={trainingDone ? "Main" : "Training"} screenOptions={OPTIONS}>
+				<Screen name="Main" component={MainTabs} layout={sceneLayout} />
 				<Screen name="Training" component={TrainingScreen} options={{ gestureEnabled: false }} />
 				<Screen name="Restaurants" component={RestaurantsScreen} />
 				{isManager && (

@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import App from "../app/App.jsx";
+import ThemeProvider from "../components/ui/ThemeProvider.jsx";
 import { connectBackend } from "../services/backendService.js";
 import DevBar from "./DevBar.jsx";
 import { createFakeBilling } from "./fakeBilling.js";
@@ -12,7 +13,9 @@ const api = connectBackend(`http://${host}:${process.env.EXPO_PUBLIC_DEV_API_POR
 const billing = createFakeBilling(api);
 
 registerRootComponent(() => (
-	<DevBar api={api}>
-		<App api={api} push={fakePush} billing={billing} />
-	</DevBar>
+	<ThemeProvider>
+		<DevBar api={api}>
+			<App api={api} push={fakePush} billing={billing} />
+		</DevBar>
+	</ThemeProvider>
 ));

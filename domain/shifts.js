@@ -1,4 +1,4 @@
-import { ascending, moveItem, sumOf } from "./lists.js";
+import { ascending, sumOf } from "./lists.js";
 import { bestFit, isFree } from "./tables.js";
 import { laterOf, localDate } from "./time.js";
 
@@ -62,7 +62,4 @@ export const creditSeating = ({ shifts }, seating, shiftId) =>
 
 export const withdrawSeating = (snapshot, id) => creditSeating(snapshot, { id }, null);
 
-/** The arguments that move the running shift at one place in the rotation to another. */
-export const rotationAfterMove = (rotation, from, to) => ({
-	shiftIds: moveItem(rotation, from, to).map(({ id }) => id),
-});
+export const rotationIds = ({ shifts }) => shifts.filter(isRunning).map(({ id }) => id);

@@ -1,14 +1,16 @@
-import { useEffect, useEffectEvent } from "react";
+import { use, useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
+import { IsShownContext } from "./useShownStore.js";
 
-/** While `active`, Android's Back does what the screen's own way back does. */
+/** While `active` and in sight, Android's Back does what the screen's own way back does. */
 export function useBackButton(active, goBack) {
 	const onBack = useEffectEvent(goBack);
+	const listening = Platform.OS === "android" && active && use(IsShownContext);
 	useEffect(() => {
-		if (!active || Platform.OS !== "android") return undefined;
+		if (!listening) return undefined;
 		return BackHandler.addEventListener("hardwareBackPress", () => {
 			onBack();
 			return true;
 		}).remove;
-	}, [active]);
+	}, [listening]);
 }

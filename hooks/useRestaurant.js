@@ -1,12 +1,12 @@
 import { createContext, use } from "react";
-import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { useShownStore } from "./useShownStore.js";
 
 export const SyncContext = createContext(null);
 
 export const useSync = () => use(SyncContext);
 
-export const useSyncState = (select) => useStore(useSync().store, useShallow(select));
+export const useSyncState = (select) => useShownStore("sync", useShallow(select));
 
 // The store also changes with each step of the write queue, which these selectors cannot see.
 function onlyWhenChanged(select) {

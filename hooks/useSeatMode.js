@@ -1,11 +1,12 @@
 import { findById } from "@porchlight/domain/lists.js";
 import { suggestSeating } from "@porchlight/domain/shifts.js";
-import { partyToSeat, useSeatModeStore } from "../stores/useSeatModeStore.js";
+import { partyToSeat } from "../stores/useSeatModeStore.js";
 import { useRestaurant } from "./useRestaurant.js";
+import { useShownStore } from "./useShownStore.js";
 
 /** The `party` that is choosing a table, if any, with the `server` who is next up and their best `table`. */
 export function useSeatMode() {
-	const mode = useSeatModeStore();
+	const mode = useShownStore("seatMode");
 	return useRestaurant((view, now) => {
 		const party = partyToSeat(view, mode);
 		if (!party) return {};
@@ -13,3 +14,6 @@ export function useSeatMode() {
 		return { party, table, server: findById(view.servers, shift?.serverId) };
 	});
 }
+
+export const useIsBeingSeated = (party) =>
+	useShownStore("seatMode", ({ partyId }) => partyId === party.id);

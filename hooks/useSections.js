@@ -1,6 +1,7 @@
 import { findById } from "@porchlight/domain/lists.js";
 import { useMemo } from "react";
 import { useRestaurant } from "./useRestaurant.js";
+import { useShownStore } from "./useShownStore.js";
 
 /** The server who has each table, by the table's id. */
 export function useSections() {
@@ -15,3 +16,6 @@ export function useSections() {
 		[shifts, servers],
 	);
 }
+
+export const useShowsSections = () =>
+	useShownStore("preferences", ({ showSections }) => showSections);

@@ -1,10 +1,10 @@
+import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
-import { themeFor } from "../constants/theme.js";
-import { usePreferencesStore } from "../stores/usePreferencesStore.js";
 
-const selectTheme = ({ scheme, textSize }) => themeFor(scheme, textSize);
+// A context and not a store, because each of a screen's hundreds of readers would have to subscribe.
+export const ThemeContext = createContext(null);
 
-export const useTheme = () => usePreferencesStore(selectTheme);
+export const useTheme = () => use(ThemeContext);
 
 /** Makes a hook for styles that are built from the theme, once for each theme. */
 export function themedStyles(build) {

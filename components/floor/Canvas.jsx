@@ -4,7 +4,11 @@ import { ROOM } from "@porchlight/domain/floor/measures.js";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, {
+	useAnimatedStyle,
+	useDerivedValue,
+	useSharedValue,
+} from "react-native-reanimated";
 import useLatestCallback from "use-latest-callback";
 import { isStrayTap } from "../ui/strayTaps.js";
 import { canvasGesture } from "./canvasGesture.js";
@@ -23,16 +27,27 @@ export default function Canvas({ label, view, tables, onTap, editing, children }
 		() => canvasGesture({ camera, viewport, touch, onViewMoved, onTap: tapAt, ...editing }),
 		[camera, viewport, touch, onViewMoved, tapAt, editing],
 	);
-	const looking = useAnimatedStyle(() => {
+	// The room is painted at the scale that it rests at. A gesture only moves and stretches that picture.
+	const restingScale = useDerivedValue(() => (touch.get()?.camera ?? camera.get()).scale);
+	const resting = useAnimatedStyle(() => ({ transform: [{ scale: restingScale.get() }] }));
+	const moving = useAnimatedStyle(() => {
 		const { x, y, scale } = camera.get();
-		return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+		return {
+			transform: [
+				{ translateX: Math.round(x) },
+				{ translateY: Math.round(y) },
+				{ scale: scale / restingScale.get() || 1 },
+			],
+		};
 	});
 
 	return (
 		<View ref={ref} role="group" aria-label={label} onLayout={view.onLayout} style={styles.window}>
 			<GestureDetector gesture={gesture}>
 				<View collapsable={false} style={styles.window}>
-					<Animated.View style={[styles.room, looking]}>{children}</Animated.View>
+					<Animated.View style={[styles.room, styles.picture, moving]}>
+						<Animated.View style={[styles.room, resting]}>{children}</Animated.View>
+					</Animated.View>
 				</View>
 			</GestureDetector>
 		</View>
@@ -46,6 +61,6 @@ const styles = StyleSheet.create({
 		width: ROOM.width,
 		height: ROOM.height,
 		transformOrigin: "left top",
-		willChange: "transform",
 	},
+	picture: { willChange: "transform" },
 });

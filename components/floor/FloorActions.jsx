@@ -1,11 +1,12 @@
 import { memo } from "react";
 import { useOpenEditor } from "../../hooks/useOpenEditor.js";
 import { useIsManager } from "../../hooks/useRestaurant.js";
-import { setPreferences, usePreferencesStore } from "../../stores/usePreferencesStore.js";
+import { useShowsSections } from "../../hooks/useSections.js";
+import { setPreferences } from "../../stores/usePreferencesStore.js";
 import ToolButton from "../ui/ToolButton.jsx";
 
 function FloorActions({ roomId }) {
-	const showSections = usePreferencesStore((preferences) => preferences.showSections);
+	const showSections = useShowsSections();
 	const isManager = useIsManager();
 	const openEditor = useOpenEditor();
 	return (

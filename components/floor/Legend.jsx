@@ -2,16 +2,15 @@ import { seatCount, TABLE_STATE_NAMES, TABLE_STATES } from "@porchlight/domain/t
 import { countOf } from "@porchlight/domain/text.js";
 import { TABLE_LOOKS } from "../../constants/statuses.js";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
-import { useSections } from "../../hooks/useSections.js";
+import { useSections, useShowsSections } from "../../hooks/useSections.js";
 import { themedStyles } from "../../hooks/useTheme.js";
-import { usePreferencesStore } from "../../stores/usePreferencesStore.js";
 import Avatar from "../servers/Avatar.jsx";
 import Icon from "../ui/Icon.jsx";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 
 export default function Legend() {
-	const showSections = usePreferencesStore((preferences) => preferences.showSections);
+	const showSections = useShowsSections();
 	const styles = useStyles();
 	const tables = useRestaurant((view) => view.tables);
 	const servers = [...new Set(useSections().values())];

@@ -1,6 +1,6 @@
 import { tablesInRoom } from "@porchlight/domain/tables.js";
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { ScrollView } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
@@ -20,12 +20,14 @@ export default function RoomTabBar({
 }) {
 	const styles = useStyles();
 	const tables = useRestaurant((view) => view.tables);
-	// Navigating from a tab that is not showing would bring that tab forward.
-	const shouldFollow = useIsFocused() && state.routes[state.index].name !== current.id;
+	const isBehind = state.routes[state.index].name !== current.id;
 
-	useEffect(() => {
-		if (shouldFollow) navigation.navigate(current.id);
-	}, [shouldFollow, navigation, current.id]);
+	// Only in focus, since navigating from a tab that is not showing would bring that tab forward.
+	useFocusEffect(
+		useCallback(() => {
+			if (isBehind) navigation.navigate(current.id);
+		}, [isBehind, navigation, current.id]),
+	);
 
 	return (
 		<Stack row style={styles.bar}>

@@ -1,16 +1,13 @@
 import { findById } from "@porchlight/domain/lists.js";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
+import Pane from "../ui/Pane.jsx";
 import RoomTabBar from "./RoomTabBar.jsx";
 
 const Tab = createBottomTabNavigator();
-const OPTIONS = {
-	headerShown: false,
-	tabBarPosition: "top",
-	sceneStyle: { backgroundColor: "transparent" },
-};
+const OPTIONS = { headerShown: false, tabBarPosition: "top" };
 
-/** The rooms as tabs, showing `children(room)` for `roomId`, or for the first room if that is gone. */
+/** The rooms as tabs, each drawn by `children(room, isShown)`. It shows `roomId`, or else the first. */
 export default function RoomTabs({ roomId, empty, children, ...bar }) {
 	const rooms = useRestaurant((view) => view.rooms);
 	if (rooms.length === 0) return empty;
@@ -32,7 +29,7 @@ export default function RoomTabs({ roomId, empty, children, ...bar }) {
 		>
 			{rooms.map((room) => (
 				<Tab.Screen key={room.id} name={room.id}>
-					{() => room === current && children(room)}
+					{() => <Pane shown={room === current}>{children(room, room === current)}</Pane>}
 				</Tab.Screen>
 			))}
 		</Tab.Navigator>

@@ -1,13 +1,15 @@
 import { fits } from "@porchlight/domain/tables.js";
+import { useDeferredValue } from "react";
 import { useSeatMode } from "../../hooks/useSeatMode.js";
-import { usePreferencesStore } from "../../stores/usePreferencesStore.js";
+import { useShowsSections } from "../../hooks/useSections.js";
 import Emphasis from "./Emphasis.jsx";
 import LiveTables from "./LiveTables.jsx";
 
 /** The live tables. In seat mode those that fit the party come forward, and the rest are dimmed. */
 export default function SeatableTables({ tables, onActivate }) {
 	const { party, table: suggested } = useSeatMode();
-	const showSections = usePreferencesStore((preferences) => preferences.showSections);
+	// The button answers first, because this draws every table again.
+	const showSections = useDeferredValue(useShowsSections());
 	return (
 		<>
 			<LiveTables

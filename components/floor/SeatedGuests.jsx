@@ -1,7 +1,8 @@
 import { findById } from "@porchlight/domain/lists.js";
 import { countOf } from "@porchlight/domain/text.js";
-import { elapsedMinutes, formatClock, formatMinutes } from "@porchlight/domain/time.js";
-import { useProfile, useRestaurant } from "../../hooks/useRestaurant.js";
+import { elapsedMinutes, formatMinutes } from "@porchlight/domain/time.js";
+import { useClock } from "../../hooks/useClock.js";
+import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { enterSeatMode } from "../../stores/useSeatModeStore.js";
 import { closeSheet } from "../../stores/useSheetStore.js";
 import Button from "../ui/Button.jsx";
@@ -9,7 +10,7 @@ import Card from "../ui/Card.jsx";
 import Fact from "../ui/Fact.jsx";
 
 export default function SeatedGuests({ table }) {
-	const restaurant = useProfile();
+	const clock = useClock();
 	const [party, minutes] = useRestaurant((view, now) => [
 		findById(view.parties, table.currentPartyId),
 		elapsedMinutes(table.seatedAt, now),
@@ -24,7 +25,7 @@ export default function SeatedGuests({ table }) {
 		<Card
 			icon="people"
 			title={`${party?.name ?? "Walk-ins"} · ${countOf(table.guestCount, "guest")}`}
-			subtitle={`Since ${formatClock(table.seatedAt, restaurant)} · ${formatMinutes(minutes)}`}
+			subtitle={`Since ${clock(table.seatedAt)} · ${formatMinutes(minutes)}`}
 		>
 			{Boolean(party?.notes) && <Fact icon="document-text-outline">{party.notes}</Fact>}
 			{party && <Button icon="swap-horizontal" label="Move to another table" onPress={move} />}

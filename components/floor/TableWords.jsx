@@ -1,18 +1,26 @@
 import { centerOf } from "@porchlight/domain/floor/geometry.js";
 import { characterCount } from "@porchlight/domain/text.js";
 import { memo } from "react";
-import { Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { themedStyles } from "../../hooks/useTheme.js";
 import Icon from "../ui/Icon.jsx";
 
 // Sizes are in floor units. A character is about this much of its font's size across.
+const LARGEST_LABEL = 26;
 const LABEL_GLYPH = 0.78;
 const CAPTION_GLYPH = 0.58;
 const HEIGHT_FOR_NOTE = { rect: 80, round: 100 };
 const WIDTH_FOR_WORDS = { rect: 0.86, round: 0.76 };
 const ACTIVATE = [{ name: "activate" }];
 
-const sized = (size) => ({ fontSize: Math.floor(size), lineHeight: Math.round(size * 1.15) });
+// Ready-made, because a browser takes much longer over inline styles.
+const SIZES = StyleSheet.create({
+	...Array.from({ length: LARGEST_LABEL + 1 }, (_, size) => ({
+		fontSize: size,
+		lineHeight: Math.round(size * 1.17),
+	})),
+});
+const sized = (size) => SIZES[Math.floor(size)];
 
 // Fingers are handled by the canvas. These are for screen readers, and for a keyboard's click, which has no `detail`.
 const activating = (onActivate, table) => ({
@@ -32,7 +40,7 @@ function TableWords({ table, tone, fill, icon, caption, note, tag, name, pressed
 	const center = centerOf(table);
 	const room = width * WIDTH_FOR_WORDS[shape];
 	const labelSize = Math.min(
-		26,
+		LARGEST_LABEL,
 		height * 0.3,
 		room / ((characterCount(label) + (icon ? 1.1 : 0)) * LABEL_GLYPH),
 	);

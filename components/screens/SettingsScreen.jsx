@@ -1,5 +1,4 @@
 import { mayActAs } from "@porchlight/domain/roles.js";
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import { useBackButton } from "../../hooks/useBackButton.js";
@@ -32,7 +31,7 @@ export default function SettingsScreen() {
 		setChosen(section);
 	}
 
-	useBackButton(useIsFocused() && !hasSidePane && current, () => choose(null));
+	useBackButton(!hasSidePane && current, () => choose(null));
 
 	return (
 		<View style={styles.panes}>

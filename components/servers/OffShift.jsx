@@ -1,9 +1,9 @@
 import { findById } from "@porchlight/domain/lists.js";
 import { isRunning, runningShiftOf, todaysShifts } from "@porchlight/domain/shifts.js";
 import { countOf } from "@porchlight/domain/text.js";
-import { formatClock } from "@porchlight/domain/time.js";
 import { StyleSheet } from "react-native";
-import { useIsManager, useProfile, useRestaurant } from "../../hooks/useRestaurant.js";
+import { useClock } from "../../hooks/useClock.js";
+import { useIsManager, useRestaurant } from "../../hooks/useRestaurant.js";
 import { openSheet } from "../../stores/useSheetStore.js";
 import Button from "../ui/Button.jsx";
 import IconButton from "../ui/IconButton.jsx";
@@ -14,7 +14,7 @@ import ShiftHeadline from "./ShiftHeadline.jsx";
 import StartShiftSheet from "./StartShiftSheet.jsx";
 
 export default function OffShift({ onStarted }) {
-	const restaurant = useProfile();
+	const clock = useClock();
 	const isManager = useIsManager();
 	const servers = useRestaurant((view) => view.servers);
 	const free = useRestaurant((view) =>
@@ -24,8 +24,7 @@ export default function OffShift({ onStarted }) {
 	const ended = useRestaurant((view, now) =>
 		todaysShifts(view, now).filter((shift) => !isRunning(shift) && shift.endAt > shift.startAt),
 	);
-	const hoursOf = (shift) =>
-		[shift.startAt, shift.endAt].map((time) => formatClock(time, restaurant)).join(" to ");
+	const hoursOf = (shift) => [shift.startAt, shift.endAt].map(clock).join(" to ");
 
 	return (
 		<Stack gap="md" style={styles.section}>

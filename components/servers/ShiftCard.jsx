@@ -1,9 +1,9 @@
 import { findById } from "@porchlight/domain/lists.js";
 import { isActive, nextUp, sectionOf } from "@porchlight/domain/shifts.js";
 import { countOf } from "@porchlight/domain/text.js";
-import { formatClock } from "@porchlight/domain/time.js";
 import { useReorderableDrag } from "react-native-reorderable-list";
-import { useIsManager, useProfile, useRestaurant } from "../../hooks/useRestaurant.js";
+import { useClock } from "../../hooks/useClock.js";
+import { useIsManager, useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import { openSheet } from "../../stores/useSheetStore.js";
 import Button from "../ui/Button.jsx";
@@ -13,11 +13,12 @@ import Stack from "../ui/Stack.jsx";
 import ShiftHeadline from "./ShiftHeadline.jsx";
 import ShiftSheet from "./ShiftSheet.jsx";
 
-export default function ShiftCard({ shift, assigning, onAssign }) {
+export default function ShiftCard({ shiftId, assigning, onAssign }) {
 	const styles = useStyles();
-	const restaurant = useProfile();
+	const clock = useClock();
 	const isManager = useIsManager();
 	const startDragging = useReorderableDrag();
+	const shift = useRestaurant((view) => findById(view.shifts, shiftId));
 	const { server, tables, hasStarted, isNextUp } = useRestaurant((view, now) => ({
 		server: findById(view.servers, shift.serverId),
 		tables: sectionOf(view, shift)
@@ -26,7 +27,7 @@ export default function ShiftCard({ shift, assigning, onAssign }) {
 		hasStarted: isActive(shift, now),
 		isNextUp: nextUp(view, now)?.id === shift.id,
 	}));
-	const started = `${hasStarted ? "Since" : "Starts at"} ${formatClock(shift.startAt, restaurant)}`;
+	const started = `${hasStarted ? "Since" : "Starts at"} ${clock(shift.startAt)}`;
 
 	return (
 		<Stack
@@ -51,9 +52,7 @@ export default function ShiftCard({ shift, assigning, onAssign }) {
 						{countOf(shift.guestsSeated, "guest")}
 					</Fact>
 					<Fact icon="time-outline">
-						{shift.lastSeatedAt
-							? `Last seated ${formatClock(shift.lastSeatedAt, restaurant)}`
-							: "No one seated yet"}
+						{shift.lastSeatedAt ? `Last seated ${clock(shift.lastSeatedAt)}` : "No one seated yet"}
 					</Fact>
 					<Fact icon="grid-outline">{tables || "No tables"}</Fact>
 				</Stack>

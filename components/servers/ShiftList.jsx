@@ -1,4 +1,5 @@
-import { isRunning, rotationAfterMove } from "@porchlight/domain/shifts.js";
+import { moveItem } from "@porchlight/domain/lists.js";
+import { rotationIds } from "@porchlight/domain/shifts.js";
 import ReorderableList from "react-native-reorderable-list";
 import { useAct } from "../../hooks/useAct.js";
 import { useIsManager, useRestaurant } from "../../hooks/useRestaurant.js";
@@ -11,14 +12,17 @@ export default function ShiftList({ assigningId, onAssign }) {
 	const styles = useStyles();
 	const act = useAct();
 	const isManager = useIsManager();
-	const shifts = useRestaurant((view) => view.shifts.filter(isRunning));
+	// Ids only, so that a seating draws one card again and not the whole list.
+	const shiftIds = useRestaurant(rotationIds);
 	return (
 		<ReorderableList
-			data={shifts}
-			keyExtractor={(shift) => shift.id}
-			onReorder={({ from, to }) => act("reorderRotation", rotationAfterMove(shifts, from, to))}
+			data={shiftIds}
+			keyExtractor={(id) => id}
+			onReorder={({ from, to }) =>
+				act("reorderRotation", { shiftIds: moveItem(shiftIds, from, to) })
+			}
 			renderItem={({ item }) => (
-				<ShiftCard shift={item} assigning={item.id === assigningId} onAssign={onAssign} />
+				<ShiftCard shiftId={item} assigning={item === assigningId} onAssign={onAssign} />
 			)}
 			ListEmptyComponent={
 				<EmptyState

@@ -1,4 +1,5 @@
-import { isRunning, rotationAfterMove } from "@porchlight/domain/shifts.js";
+import { findById, moveItem } from "@porchlight/domain/lists.js";
+import { rotationIds } from "@porchlight/domain/shifts.js";
 import { useAct } from "../../hooks/useAct.js";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { closeSheet, openSheet } from "../../stores/useSheetStore.js";
@@ -13,11 +14,13 @@ import StartTimeField from "./StartTimeField.jsx";
 
 export default function ShiftSheet({ server, shift: { id: shiftId } }) {
 	const act = useAct();
-	const rotation = useRestaurant((view) => view.shifts.filter(isRunning));
-	const index = rotation.findIndex(({ id }) => id === shiftId);
+	const rotation = useRestaurant(rotationIds);
+	const shift = useRestaurant((view) => findById(view.shifts, shiftId));
+	const index = rotation.indexOf(shiftId);
 	if (index < 0) return <Sheet title="That shift has ended" />;
 
-	const moveTo = (place) => act("reorderRotation", rotationAfterMove(rotation, index, place - 1));
+	const moveTo = (place) =>
+		act("reorderRotation", { shiftIds: moveItem(rotation, index, place - 1) });
 	const end = () =>
 		askToConfirm({
 			title: `End the shift of ${server.name}?`,
@@ -30,7 +33,7 @@ export default function ShiftSheet({ server, shift: { id: shiftId } }) {
 	return (
 		<Sheet title={server.name} footer={<Button main label="Done" onPress={closeSheet} />}>
 			<StartTimeField
-				value={rotation[index].startAt}
+				value={shift.startAt}
 				onChange={(startAt) => act("editShift", { shiftId, startAt })}
 			/>
 			<Field

@@ -1,5 +1,5 @@
-import { formatClock } from "@porchlight/domain/time.js";
-import { useProfile, useSync, useSyncState } from "../../hooks/useRestaurant.js";
+import { useClock } from "../../hooks/useClock.js";
+import { useSync, useSyncState } from "../../hooks/useRestaurant.js";
 import { useRetry } from "../../hooks/useSyncStatus.js";
 import { openSheet } from "../../stores/useSheetStore.js";
 import UpgradeSheet from "../settings/UpgradeSheet.jsx";
@@ -12,13 +12,10 @@ import Stack from "../ui/Stack.jsx";
 export default function AttentionItem({ entry: { id, name, summary, at, refusal, notice } }) {
 	const sync = useSync();
 	const retry = useRetry();
-	const restaurant = useProfile();
+	const clock = useClock();
 	const held = useSyncState(({ entries }) => entries.filter((other) => other.heldBy === id));
 	return (
-		<Card
-			title={summary}
-			subtitle={`${refusal ? "Not saved" : "Saved"} · ${formatClock(at, restaurant)}`}
-		>
+		<Card title={summary} subtitle={`${refusal ? "Not saved" : "Saved"} · ${clock(at)}`}>
 			<Notice tone={refusal ? "red" : "amber"} message={refusal?.message ?? notice} />
 			{held.map((other) => (
 				<Fact key={other.id} icon="return-down-forward">

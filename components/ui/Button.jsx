@@ -29,7 +29,7 @@ function Button({ label, icon, main, quiet, tone, busy, grow, style, onPress, ..
 				<LinearGradient
 					colors={theme.brand.gradient}
 					end={{ x: 1, y: 1 }}
-					style={StyleSheet.absoluteFill}
+					style={styles.gradient}
 				/>
 			)}
 			{busy ? (
@@ -37,7 +37,7 @@ function Button({ label, icon, main, quiet, tone, busy, grow, style, onPress, ..
 			) : (
 				icon && <Icon name={icon} size={18} tone={ink} />
 			)}
-			<Text variant="strong" tone={ink} numberOfLines={1} style={main && styles.overGradient}>
+			<Text variant="strong" tone={ink} numberOfLines={1}>
 				{label}
 			</Text>
 		</Touchable>
@@ -68,7 +68,7 @@ const useStyles = themedStyles(({ color, brand, space, radius, target }) => ({
 		backgroundColor: brand.amber,
 		overflow: "hidden",
 	},
-	overGradient: { position: "relative" },
+	gradient: { ...StyleSheet.absoluteFill, zIndex: -1 },
 	quiet: { borderColor: "transparent", backgroundColor: "transparent" },
 	grow: { flexGrow: 1, flexShrink: 1 },
 }));

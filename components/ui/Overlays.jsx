@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Platform, StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCaretRemoval } from "../../hooks/useCaretRemoval";
 import { useLayout } from "../../hooks/useLayout.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import { leaveSheet, useSheetStore } from "../../stores/useSheetStore.js";
@@ -16,6 +17,7 @@ export default function Overlays() {
 	const sheet = useSheetStore((state) => state.sheet);
 	const { width, height, isPhone } = useLayout();
 	const insets = useSafeAreaInsets();
+	useCaretRemoval(!sheet);
 	if (!sheet) return <Toasts />;
 	return (
 		<Modal

@@ -44,8 +44,12 @@ export default function Sheet({ title, subtitle, footer, unsaved = false, scroll
 		</Stack>
 	);
 
+	// A form, or a browser's autofill reads the whole page whenever one of its fields takes the focus.
 	return (
-		<View style={[styles.sheet, isPhone && [styles.onPhone, { paddingBottom: insets.bottom }]]}>
+		<View
+			role="form"
+			style={[styles.sheet, isPhone && [styles.onPhone, { paddingBottom: insets.bottom }]]}
+		>
 			{!isShort && header}
 			<ScrollView
 				keyboardShouldPersistTaps="handled"

@@ -7,9 +7,10 @@ import Input from "./Input.jsx";
 
 /** Return goes on to the field named `next` or, with none, submits the form. */
 export default function TextField({ form, name, label, hint, warning, next, autoFocus, ...props }) {
-	const inSheet = useSheetStore((state) => Boolean(state.sheet));
 	// Android raises the keyboard only for a field that is focused after its sheet has been shown.
-	const focusLater = autoFocus && inSheet && Platform.OS === "android";
+	const focusLater = useSheetStore(
+		({ sheet }) => autoFocus && Platform.OS === "android" && Boolean(sheet),
+	);
 	const focusNow = useSheetStore((state) => focusLater && state.modalShown);
 	const {
 		field: { ref, value, onChange, onBlur },

@@ -16,10 +16,20 @@ export default function Touchable({ role = "button", disabled, style, onPress, .
 			onPress={(event) =>
 				isStrayTap(id, event?.nativeEvent?.pageX, event?.nativeEvent?.pageY) || onPress?.()
 			}
-			style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+			style={({ pressed }) => [
+				styles.control,
+				style,
+				pressed && styles.pressed,
+				disabled && styles.disabled,
+			]}
 			{...props}
 		/>
 	);
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({
+	// Or a slow tap in a browser selects the label.
+	control: { userSelect: "none" },
+	pressed: { opacity: 0.65 },
+	disabled: { opacity: 0.4 },
+});

@@ -2,7 +2,7 @@ import { isUnread, lastTextFailed, messagesOf } from "@porchlight/domain/message
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
-import { useSeatModeStore } from "../../stores/useSeatModeStore.js";
+import { useIsBeingSeated } from "../../hooks/useSeatMode.js";
 import Fact from "../ui/Fact.jsx";
 import Stack from "../ui/Stack.jsx";
 import PartyButtons from "./PartyButtons.jsx";
@@ -11,7 +11,7 @@ import PartyFrame from "./PartyFrame.jsx";
 import PartyHeadline from "./PartyHeadline.jsx";
 
 function PartyCard({ party, columns, onSeat }) {
-	const isBeingSeated = useSeatModeStore((mode) => mode.partyId === party.id);
+	const isBeingSeated = useIsBeingSeated(party);
 	const { unread, lastReply, textFailed } = useRestaurant((view) => {
 		const thread = messagesOf(view, party.id);
 		const replies = thread.filter(isUnread);

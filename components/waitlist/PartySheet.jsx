@@ -1,90 +1,20 @@
-import { LIMITS } from "@porchlight/domain/limits.js";
-import { openParties } from "@porchlight/domain/parties.js";
-import { readPhone } from "@porchlight/domain/phone.js";
-import { QUOTE_STEP } from "@porchlight/domain/quote.js";
-import { useWatch } from "react-hook-form";
-import { useLayout } from "../../hooks/useLayout.js";
-import { useProfile, useRestaurant } from "../../hooks/useRestaurant.js";
-import FieldPair from "../ui/FieldPair.jsx";
+import { pick } from "@porchlight/domain/lists.js";
 import FormSheet from "../ui/FormSheet.jsx";
-import NumberField from "../ui/NumberField.jsx";
-import PhoneField from "../ui/PhoneField.jsx";
-import Pills, { numberOptions } from "../ui/Pills.jsx";
-import Stack from "../ui/Stack.jsx";
-import TextField from "../ui/TextField.jsx";
+import PartyFields from "./PartyFields.jsx";
 import { usePartyForm } from "./usePartyForm.jsx";
 
-const QUICK_SIZES = numberOptions([1, 2, 3, 4, 5, 6, 7, 8]);
-const QUICK_SIZES_ON_PHONE = QUICK_SIZES.slice(0, 6);
+// These keep their identity, so the fields are not drawn again each time the form's status changes.
+const FOR_FIELDS = ["control", "setFocus", "submit", "setSize", "keepQuote"];
 
 export default function PartySheet({ party, onAdded }) {
 	const form = usePartyForm(party, onAdded);
-	const { isPhone } = useLayout();
-	const { country } = useProfile();
-	const [size, typedPhone] = useWatch({ control: form.control, name: ["size", "phone"] });
-	const { phone } = readPhone(typedPhone, country);
-	const twin = useRestaurant(
-		(view) =>
-			phone && openParties(view).find((other) => other.phone === phone && other.id !== party?.id),
-	);
-
 	return (
 		<FormSheet
 			form={form}
 			title={party ? `Edit ${party.name}` : "Add party"}
 			submitLabel={party ? "Save" : "Add to list"}
 		>
-			<TextField
-				form={form}
-				name="name"
-				label="Name"
-				next="phone"
-				autoCapitalize="words"
-				autoFocus={!party}
-			/>
-			<Stack>
-				<FieldPair>
-					<NumberField
-						form={form}
-						name="size"
-						label="Party size"
-						min={1}
-						max={LIMITS.partySize}
-						onEdit={form.setSize}
-					/>
-					<NumberField
-						form={form}
-						name="quotedMin"
-						label="Quote (min)"
-						min={0}
-						max={LIMITS.quoteMin}
-						step={QUOTE_STEP}
-						onEdit={form.keepQuote}
-					/>
-				</FieldPair>
-				<Pills
-					fill
-					label="Quick sizes"
-					options={isPhone ? QUICK_SIZES_ON_PHONE : QUICK_SIZES}
-					value={size}
-					onChange={form.setSize}
-				/>
-			</Stack>
-			<PhoneField
-				form={form}
-				name="phone"
-				label="Phone"
-				country={country}
-				placeholder="Optional, for texts"
-				warning={twin && `${twin.name} is already on the list with this number.`}
-			/>
-			<TextField
-				form={form}
-				name="notes"
-				label="Notes"
-				placeholder="High chair, patio, birthday…"
-				autoCorrect
-			/>
+			<PartyFields party={party} {...pick(form, FOR_FIELDS)} />
 		</FormSheet>
 	);
 }

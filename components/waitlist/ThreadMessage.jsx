@@ -1,7 +1,6 @@
 import { canRetry, FAILURE_REASONS, isOutgoing } from "@porchlight/domain/messages.js";
-import { formatClock } from "@porchlight/domain/time.js";
 import { StyleSheet } from "react-native";
-import { useProfile } from "../../hooks/useRestaurant.js";
+import { useClock } from "../../hooks/useClock.js";
 import IconButton from "../ui/IconButton.jsx";
 import SpeechBubble from "../ui/SpeechBubble.jsx";
 import Stack from "../ui/Stack.jsx";
@@ -16,7 +15,7 @@ const STATUS_WORDS = {
 };
 
 export default function ThreadMessage({ message, party, onRetry }) {
-	const restaurant = useProfile();
+	const clock = useClock();
 	const outgoing = isOutgoing(message);
 	const failed = message.status === "failed";
 	return (
@@ -35,7 +34,7 @@ export default function ThreadMessage({ message, party, onRetry }) {
 				</SpeechBubble>
 			</Stack>
 			<Text variant="caption" tone={failed ? "red" : "muted"} style={outgoing && styles.ourStatus}>
-				{formatClock(message.at, restaurant)} · {STATUS_WORDS[message.status]}
+				{clock(message.at)} · {STATUS_WORDS[message.status]}
 				{failed && `. ${FAILURE_REASONS[message.failure]}`}
 			</Text>
 		</Stack>

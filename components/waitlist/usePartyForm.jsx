@@ -3,7 +3,7 @@ import { changedFields, pick } from "@porchlight/domain/lists.js";
 import { placeInLine } from "@porchlight/domain/parties.js";
 import { formatPhone, requirePhone } from "@porchlight/domain/phone.js";
 import { quoteFor, USUAL_PARTY_SIZE } from "@porchlight/domain/quote.js";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import useLatestCallback from "use-latest-callback";
 import { useCheckedForm } from "../../hooks/useCheckedForm.js";
 import { useProfile, useSync } from "../../hooks/useRestaurant.js";
@@ -63,5 +63,7 @@ export function usePartyForm(party, onAdded) {
 		if (quoteFollowsSize) form.setValue("quotedMin", quote(size));
 	});
 
-	return { ...form, setSize, keepQuote: () => setQuoteFollowsSize(false) };
+	const keepQuote = useCallback(() => setQuoteFollowsSize(false), []);
+
+	return { ...form, setSize, keepQuote };
 }

@@ -37,3 +37,39 @@ test("seat mode ends for good when another tablet seats the party", async ({ man
 	await manager.post(`/parties/${sam}/restore`);
 	await expect(app.text("0/80 seated")).toBeVisible();
 });
+
+test("a list, a room and a tab each come back with what changed meanwhile", async ({
+	manager,
+	open,
+}) => {
+	const [sam, table] = [await manager.addParty("Sam"), await manager.addTable("T1")];
+	await manager.addTable("P1", { roomId: await manager.addRoom("Patio") });
+	const app = await open(manager);
+	await app.goTo("Floor");
+	await app.goTo("Waitlist");
+	await app.goTo("Patio");
+	await expect(app.table("T1")).toBeHidden();
+	await manager.seat(sam, table);
+	await expect(app.text("No one waiting")).toBeVisible();
+
+	// Read at once, since a hidden screen also catches up by itself after a while.
+	await app.radio("Done").tap();
+	expect(await app.button("Restore Sam").count()).toBe(1);
+	for (const tab of ["Dining room", "Floor"]) {
+		await app.goTo(tab);
+		expect(await app.table("T1").textContent()).toContain("Sam");
+	}
+});
+
+test("the list keeps its place through a look at Done and at the editor", async ({
+	manager,
+	open,
+}) => {
+	await manager.addTable("T1");
+	for (let place = 1; place <= 9; place += 1) await manager.addParty(`Party ${place}`);
+	const app = await open(manager);
+	await app.group("Party 9").scrollIntoViewIfNeeded();
+	for (const list of ["Done", "Waiting 9"]) await app.radio(list).tap();
+	for (const button of ["Edit map", "Done"]) await app.tap(button);
+	await expect(app.group("Party 9")).toBeInViewport();
+});

@@ -243,3 +243,17 @@ test("a slow call shows cached data with a spinner", async ({ manager, open }) =
 	slow.open();
 	await expect(spinner).toBeHidden();
 });
+
+test("walk-ins can be seated from an earlier time, typed and ended with Return", async ({
+	manager,
+	open,
+}) => {
+	await manager.addTable("T1");
+	const { sheet, ...app } = await open(manager);
+	await app.table("T1").tap();
+	await sheet.fill("Minutes since they sat down", "25");
+	await app.page.keyboard.press("Enter");
+	await expect(sheet.field("Minutes since they sat down")).not.toBeFocused();
+	await sheet.tap("Seat 3 guests");
+	await expect(app.table("T1")).toContainText("25 min");
+});

@@ -37,7 +37,7 @@ export default function EditorScreen({ navigation }) {
 					</EmptyState>
 				}
 			>
-				{(room) => <RoomEditor room={room} />}
+				{(room, isShown) => isShown && <RoomEditor room={room} />}
 			</RoomTabs>
 		</Screen>
 	);

@@ -1,0 +1,57 @@
+import { mapValues } from "@porchlight/domain/lists.js";
+import { use, useDeferredValue, useLayoutEffect, useMemo } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { createStore } from "zustand";
+import { useCaretRemoval } from "../../hooks/useCaretRemoval";
+import { IsShownContext, ShownStoresContext } from "../../hooks/useShownStore.js";
+import { themedStyles } from "../../hooks/useTheme.js";
+
+const CATCH_UP_MS = 5000;
+
+// Out of sight a copy still catches up now and then, so that little is left for when it comes back.
+function follow(store, copy, closely) {
+	const catchUp = () => copy.setState(store.getState(), true);
+	if (closely) {
+		catchUp();
+		return store.subscribe(catchUp);
+	}
+	const timer = setInterval(catchUp, CATCH_UP_MS);
+	return () => clearInterval(timer);
+}
+
+/**
+ * One of several views that take turns in a place, such as a tab, a room or a list. While another
+ * is `shown` it stays mounted, so that coming back is quick, but it adds nothing to a tap.
+ */
+export default function Pane({ shown, children }) {
+	const styles = useStyles();
+	const stores = use(ShownStoresContext);
+	const copies = useMemo(() => mapValues(stores, (store) => createStore(store.getState)), [stores]);
+	// The tap that first opens a pane is answered before the pane is filled.
+	const isFilled = useDeferredValue(true, false);
+
+	useCaretRemoval(!shown);
+
+	useLayoutEffect(() => {
+		const stops = Object.keys(stores).map((name) => follow(stores[name], copies[name], shown));
+		return () => stops.forEach((stop) => stop());
+	}, [shown, stores, copies]);
+
+	return (
+		<ShownStoresContext value={copies}>
+			<IsShownContext value={use(IsShownContext) && shown}>
+				<View aria-hidden={!shown} style={[styles.pane, !shown && styles.away]}>
+					{isFilled && children}
+				</View>
+			</IsShownContext>
+		</ShownStoresContext>
+	);
+}
+
+const useStyles = themedStyles(({ color }) => ({
+	pane: {
+		...StyleSheet.absoluteFill,
+		backgroundColor: color.page,
+	},
+	away: { zIndex: -1, ...Platform.select({ web: { contentVisibility: "hidden" } }) },
+}));

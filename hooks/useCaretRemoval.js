@@ -1,0 +1,2 @@
+// On a device only a focused field has a caret.
+export function useCaretRemoval() {}
