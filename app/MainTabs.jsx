@@ -34,12 +34,8 @@ export default function MainTabs() {
 				screenOptions={{ headerShown: false, tabBarPosition: below ? "bottom" : "top" }}
 			>
 				<Tab.Screen name="Waitlist" component={WaitlistScreen} options={{ icon: "people" }} />
-				{/* A phone seats its parties there, so it has the floor ready. */}
-				<Tab.Screen
-					name="Floor"
-					component={FloorScreen}
-					options={{ icon: "grid", lazy: !isPhone }}
-				/>
+
+				<Tab.Screen name="Floor" component={FloorScreen} options={{ icon: "grid" }} />
 				<Tab.Screen name="Servers" component={ServersScreen} options={{ icon: "restaurant" }} />
 				{isManager && (
 					<Tab.Screen

@@ -17,3 +17,5 @@ export function useSeatMode() {
 
 export const useIsBeingSeated = (party) =>
 	useShownStore("seatMode", ({ partyId }) => partyId === party.id);
+
+export const useIsSeating = () => useShownStore("seatMode", ({ partyId }) => Boolean(partyId));

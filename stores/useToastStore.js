@@ -19,11 +19,12 @@ export function showToast({ slot = "outcome", tone = "green", ...words }) {
 
 export const showError = (error) => showToast({ tone: "red", title: error.message });
 
-export const hideToast = (id) =>
-	useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+const keepOnly = (isKept) =>
+	useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter(isKept) }));
+
+export const hideToast = (id) => keepOnly((toast) => toast.id !== id);
+
+export const hideOutcome = () => keepOnly(({ slot }) => slot !== "outcome");
 
 /** For when a restaurant closes: its toasts name its guests, and their buttons act on its data. */
-export const hideRestaurantToasts = () =>
-	useToastStore.setState(({ toasts }) => ({
-		toasts: toasts.filter(({ slot }) => slot === "account"),
-	}));
+export const hideRestaurantToasts = () => keepOnly(({ slot }) => slot === "account");

@@ -2,6 +2,7 @@ import { useEditorHistory } from "../../hooks/useEditorHistory.js";
 import { useLayout } from "../../hooks/useLayout.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import { useEditorStore } from "../../stores/useEditorStore.js";
+import { wakesPane } from "../../stores/usePaneStore.js";
 import { setPreferences, usePreferencesStore } from "../../stores/usePreferencesStore.js";
 import Button from "../ui/Button.jsx";
 import IconButton from "../ui/IconButton.jsx";
@@ -46,7 +47,7 @@ export default function EditorToolbar({ onDone }) {
 					onPress={() => setPreferences({ snapping: !snapping })}
 				/>
 			</Stack>
-			<Button main label="Done" onPress={onDone} style={styles.done} />
+			<Button main label="Done" onPress={onDone} {...wakesPane("Main")} style={styles.done} />
 		</Stack>
 	);
 }

@@ -1,5 +1,5 @@
 import { isFree } from "@porchlight/domain/tables.js";
-import { useState } from "react";
+import { memo, useState } from "react";
 import useLatestCallback from "use-latest-callback";
 import { useSync } from "../../hooks/useRestaurant.js";
 import { partyToSeat } from "../../stores/useSeatModeStore.js";
@@ -15,7 +15,7 @@ import SeatableTables from "./SeatableTables.jsx";
 import TableSheet from "./TableSheet.jsx";
 import { useSeating } from "./useSeating.js";
 
-export default function LiveFloor({ onSeated }) {
+function LiveFloor() {
 	const sync = useSync();
 	const [roomId, setRoomId] = useState(null);
 	const { seatParty } = useSeating();
@@ -23,7 +23,7 @@ export default function LiveFloor({ onSeated }) {
 	// In seat mode a table that is in use still opens, so that it can be cleared and then chosen.
 	const tapTable = useLatestCallback((table) => {
 		const party = partyToSeat(sync.view());
-		if (party && isFree(table)) seatParty(party, table, onSeated);
+		if (party && isFree(table)) seatParty(party, table);
 		else openSheet(<TableSheet tableId={table.id} />);
 	});
 
@@ -46,3 +46,5 @@ export default function LiveFloor({ onSeated }) {
 		</Stack>
 	);
 }
+
+export default memo(LiveFloor);

@@ -4,6 +4,7 @@ import { useCallback } from "react";
 import { ScrollView } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
+import { wakesPane } from "../../stores/usePaneStore.js";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 import Touchable from "../ui/Touchable.jsx";
@@ -39,6 +40,7 @@ export default function RoomTabBar({
 							role="tab"
 							aria-selected={room === current}
 							onPress={() => onChange(room.id)}
+							{...wakesPane(room.id)}
 							style={[styles.tab, room === current && styles.selected]}
 						>
 							<Text variant="strong" tone={room === current ? "plain" : "muted"} numberOfLines={1}>

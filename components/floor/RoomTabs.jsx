@@ -29,7 +29,11 @@ export default function RoomTabs({ roomId, empty, children, ...bar }) {
 		>
 			{rooms.map((room) => (
 				<Tab.Screen key={room.id} name={room.id}>
-					{() => <Pane shown={room === current}>{children(room, room === current)}</Pane>}
+					{() => (
+						<Pane name={room.id} shown={room === current}>
+							{children(room, room === current)}
+						</Pane>
+					)}
 				</Tab.Screen>
 			))}
 		</Tab.Navigator>

@@ -98,7 +98,6 @@ const useStyles = themedStyles(({ color, font }) => ({
 	tag: {
 		position: "absolute",
 		top: -12,
-		overflow: "hidden",
 		paddingHorizontal: 9,
 		paddingVertical: 3,
 		borderRadius: 13,

@@ -25,7 +25,7 @@ export function useSeating() {
 	const act = useAct();
 	const undoBy = (name, args) => ({ label: "Undo", onPress: () => act(name, args) });
 
-	function seatParty(party, table, onSeated) {
+	function seatParty(party, table) {
 		const view = sync.view();
 		const partyId = party.id;
 		const from = tableHolding(view, partyId);
@@ -40,7 +40,6 @@ export function useSeating() {
 			if (!act(name, { partyId, tableId: table.id, override })) return;
 			leaveSeatMode();
 			showToast({ title: `${party.name} ${verb} ${table.label}`, action: undo });
-			onSeated?.();
 		});
 	}
 

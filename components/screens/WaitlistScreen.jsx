@@ -10,11 +10,12 @@ import LiveFloor from "../floor/LiveFloor.jsx";
 import { WHY_DRAW } from "../floor/NoTables.jsx";
 import { askToConfirm } from "../ui/ConfirmSheet.jsx";
 import PartyList from "../waitlist/PartyList.jsx";
+import PhoneStand from "../waitlist/PhoneStand.jsx";
 import StandHeader from "../waitlist/StandHeader.jsx";
 
 const WIDTH_FOR_TWO_COLUMNS = 720;
 
-export default function WaitlistScreen({ navigation }) {
+export default function WaitlistScreen() {
 	const styles = useStyles();
 	const { isPhone, isWide, width } = useLayout();
 	const sync = useSync();
@@ -25,7 +26,6 @@ export default function WaitlistScreen({ navigation }) {
 		const noTables = { title: "No tables yet", body: WHY_DRAW[role] };
 		if (tables.length > 0) {
 			enterSeatMode(party);
-			if (isPhone) navigation.navigate("Floor", { fromList: true });
 		} else if (role === "manager") {
 			askToConfirm({ ...noTables, confirmLabel: "Draw your floor", onConfirm: openEditor });
 		} else {
@@ -33,22 +33,16 @@ export default function WaitlistScreen({ navigation }) {
 		}
 	});
 
-	if (isPhone) {
-		return (
-			<>
-				{!isWide && <StandHeader />}
-				<PartyList columns={isWide ? 2 : 1} onSeat={startSeating} style={styles.fill} />
-			</>
-		);
-	}
+	if (isPhone) return <PhoneStand onSeat={startSeating} />;
 
 	return (
 		<View style={[styles.fill, isWide && styles.sideBySide]}>
-			<PartyList
-				columns={!isWide && width >= WIDTH_FOR_TWO_COLUMNS ? 2 : 1}
-				onSeat={startSeating}
-				style={isWide ? styles.listBeside : styles.listAbove}
-			/>
+			<View style={isWide ? styles.listBeside : styles.listAbove}>
+				<PartyList
+					columns={!isWide && width >= WIDTH_FOR_TWO_COLUMNS ? 2 : 1}
+					onSeat={startSeating}
+				/>
+			</View>
 			<View style={styles.fill}>
 				<StandHeader />
 				<LiveFloor />

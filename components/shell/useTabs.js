@@ -1,5 +1,6 @@
 import { isUnread } from "@porchlight/domain/messages.js";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
+import { wakesPane } from "../../stores/usePaneStore.js";
 
 /** What both tab bars need to draw each of a navigator's tabs. */
 export function useTabs({ state, descriptors, navigation }) {
@@ -18,6 +19,7 @@ export function useTabs({ state, descriptors, navigation }) {
 				"aria-selected": selected,
 				"aria-label": badge ? `${name}, ${badge} unread` : name,
 				onPress: () => navigation.navigate(name),
+				...wakesPane(name),
 			},
 		};
 	});

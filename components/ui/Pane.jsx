@@ -5,6 +5,7 @@ import { createStore } from "zustand";
 import { useCaretRemoval } from "../../hooks/useCaretRemoval";
 import { IsShownContext, ShownStoresContext } from "../../hooks/useShownStore.js";
 import { themedStyles } from "../../hooks/useTheme.js";
+import { usePaneStore } from "../../stores/usePaneStore.js";
 
 const CATCH_UP_MS = 5000;
 
@@ -23,8 +24,9 @@ function follow(store, copy, closely) {
  * One of several views that take turns in a place, such as a tab, a room or a list. While another
  * is `shown` it stays mounted, so that coming back is quick, but it adds nothing to a tap.
  */
-export default function Pane({ shown, children }) {
+export default function Pane({ name, shown, children }) {
 	const styles = useStyles();
+	const isAwake = usePaneStore(({ waking }) => shown || waking === name);
 	const stores = use(ShownStoresContext);
 	const copies = useMemo(() => mapValues(stores, (store) => createStore(store.getState)), [stores]);
 	// The tap that first opens a pane is answered before the pane is filled.
@@ -33,14 +35,17 @@ export default function Pane({ shown, children }) {
 	useCaretRemoval(!shown);
 
 	useLayoutEffect(() => {
-		const stops = Object.keys(stores).map((name) => follow(stores[name], copies[name], shown));
+		const stops = Object.keys(stores).map((key) => follow(stores[key], copies[key], isAwake));
 		return () => stops.forEach((stop) => stop());
-	}, [shown, stores, copies]);
+	}, [isAwake, stores, copies]);
 
 	return (
 		<ShownStoresContext value={copies}>
 			<IsShownContext value={use(IsShownContext) && shown}>
-				<View aria-hidden={!shown} style={[styles.pane, !shown && styles.away]}>
+				<View
+					aria-hidden={!shown}
+					style={[styles.pane, !shown && styles.behind, !isAwake && styles.asleep]}
+				>
 					{isFilled && children}
 				</View>
 			</IsShownContext>
@@ -49,9 +54,8 @@ export default function Pane({ shown, children }) {
 }
 
 const useStyles = themedStyles(({ color }) => ({
-	pane: {
-		...StyleSheet.absoluteFill,
-		backgroundColor: color.page,
-	},
-	away: { zIndex: -1, ...Platform.select({ web: { contentVisibility: "hidden" } }) },
+	// With `pointerEvents` of its own, a browser need not paint it again when a navigator changes them.
+	pane: { ...StyleSheet.absoluteFill, backgroundColor: color.page, pointerEvents: "auto" },
+	behind: { zIndex: -1 },
+	asleep: Platform.select({ web: { contentVisibility: "hidden" } }),
 }));

@@ -11,8 +11,9 @@ export default function Touchable({ role = "button", disabled, style, onPress, .
 			disabled={disabled}
 			// Devices know neither of these two ARIA states by name.
 			accessibilityState={{ selected: props["aria-pressed"] ?? props["aria-current"] }}
-			// On the web a press otherwise shows only after 50 ms.
+			// On the web a press otherwise shows only after 50 ms, and ends before its click has come.
 			delayPressIn={0}
+			delayPressOut={50}
 			onPress={(event) =>
 				isStrayTap(id, event?.nativeEvent?.pageX, event?.nativeEvent?.pageY) || onPress?.()
 			}

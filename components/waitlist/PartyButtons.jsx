@@ -2,6 +2,7 @@ import { isOpen } from "@porchlight/domain/parties.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { usePartyActions } from "../../hooks/usePartyActions.js";
+import { wakesPane } from "../../stores/usePaneStore.js";
 import { openSheet } from "../../stores/useSheetStore.js";
 import Badge from "../ui/Badge.jsx";
 import Button from "../ui/Button.jsx";
@@ -66,6 +67,7 @@ function PartyButtons({ party, unread, textFailed, onSeat }) {
 				aria-label={`Seat ${name}`}
 				tone={isWaiting ? undefined : "green"}
 				onPress={() => onSeat(party)}
+				{...wakesPane("Seating")}
 				style={styles.wide}
 			/>
 			{messageButton}

@@ -1,6 +1,6 @@
 import { isUnread } from "@porchlight/domain/messages.js";
 import { openParties, partiesOnList } from "@porchlight/domain/parties.js";
-import { useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { View } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
@@ -20,7 +20,7 @@ function countUnreadInDone(view) {
 		.length;
 }
 
-export default function PartyList({ columns = 1, onSeat, style }) {
+function PartyList({ columns, besideAdd, onSeat }) {
 	const styles = useStyles();
 	const [list, setList] = useState("waiting");
 	const [search, setSearch] = useState("");
@@ -29,13 +29,16 @@ export default function PartyList({ columns = 1, onSeat, style }) {
 		countUnreadInDone(view),
 	]);
 
-	function showWholeList() {
-		setList("waiting");
-		setSearch("");
-	}
+	const addParty = useCallback(() => {
+		function showWholeList() {
+			setList("waiting");
+			setSearch("");
+		}
+		openSheet(<PartySheet onAdded={showWholeList} />);
+	}, []);
 
 	return (
-		<Stack gap="none" style={style}>
+		<Stack grow gap="none">
 			<Stack row gap="xs" style={styles.tools}>
 				<View>
 					<Pills
@@ -69,17 +72,15 @@ export default function PartyList({ columns = 1, onSeat, style }) {
 					</Pane>
 				))}
 			</Stack>
-			<View style={styles.footer}>
-				<Button
-					main
-					icon="add"
-					label="Add party"
-					onPress={() => openSheet(<PartySheet onAdded={showWholeList} />)}
-				/>
-			</View>
+			<Stack row style={styles.footer}>
+				{besideAdd}
+				<Button main grow icon="add" label="Add party" onPress={addParty} />
+			</Stack>
 		</Stack>
 	);
 }
+
+export default memo(PartyList);
 
 const useStyles = themedStyles(({ color, space }) => ({
 	tools: { minHeight: 62, paddingHorizontal: space.md },

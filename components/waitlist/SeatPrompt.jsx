@@ -6,15 +6,10 @@ import Button from "../ui/Button.jsx";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 
-export default function SeatPrompt({ party, server, table, onCancel, style }) {
+export default function SeatPrompt({ party, server, table, style }) {
 	const { tinted } = useTheme();
 
-	function cancel() {
-		leaveSeatMode();
-		onCancel?.();
-	}
-
-	useBackButton(true, cancel);
+	useBackButton(true, leaveSeatMode);
 
 	return (
 		<Stack row role="status" style={[style, tinted.amber]}>
@@ -27,7 +22,7 @@ export default function SeatPrompt({ party, server, table, onCancel, style }) {
 					Tap a table
 				</Text>
 			</Stack>
-			<Button label="Cancel" aria-label="Cancel seating" onPress={cancel} />
+			<Button label="Cancel" aria-label="Cancel seating" onPress={leaveSeatMode} />
 		</Stack>
 	);
 }

@@ -13,7 +13,7 @@ import Toggle from "../ui/Toggle.jsx";
 import SeatPrompt from "./SeatPrompt.jsx";
 
 /** The figures that a host keeps an eye on. In seat mode it says what to do instead. */
-export default function StandHeader({ onSeatModeEnd }) {
+export default function StandHeader({ inFooter }) {
 	const styles = useStyles();
 	const act = useAct();
 	const { isPhone } = useLayout();
@@ -21,14 +21,13 @@ export default function StandHeader({ onSeatModeEnd }) {
 	const seated = useRestaurant(seatedGuests);
 	const usage = useRestaurant(currentUsage);
 	const seatMode = useSeatMode();
-	if (seatMode.party)
-		return <SeatPrompt {...seatMode} onCancel={onSeatModeEnd} style={styles.header} />;
+	if (seatMode.party) return <SeatPrompt {...seatMode} style={styles.header} />;
 
 	const seatedTone = LEVEL_TONES[capacityLevel(seated, capacity)];
 	const usageTone = LEVEL_TONES[usageLevel(usage)];
 	const used = usage.limit === null ? usage.partiesAdded : `${usage.partiesAdded}/${usage.limit}`;
 	return (
-		<Stack row gap={isPhone ? "lg" : "xxl"} style={styles.header}>
+		<Stack row gap={isPhone ? "lg" : "xxl"} style={inFooter ? styles.inFooter : styles.header}>
 			<Stack grow gap="xs">
 				<Stack row wrap style={styles.figures}>
 					<Text tabular variant="heading" tone={seatedTone}>
@@ -59,6 +58,7 @@ const useStyles = themedStyles(({ color, space }) => ({
 		borderBottomWidth: 1,
 		borderColor: color.hairline,
 	},
+	inFooter: { width: "55%", paddingHorizontal: space.sm },
 	figures: {
 		alignItems: "baseline",
 		justifyContent: "space-between",
