@@ -1,10 +1,11 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigationState } from "@react-navigation/native";
 import Pane from "../ui/Pane.jsx";
 
 /** A navigator's screen as a Pane. */
 export default function Scene({ route, children }) {
+	const isCurrent = useNavigationState(({ routes, index }) => routes[index].key === route.key);
 	return (
-		<Pane name={route.name} shown={useIsFocused()}>
+		<Pane name={route.name} shown={isCurrent}>
 			{children}
 		</Pane>
 	);

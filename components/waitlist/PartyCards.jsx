@@ -13,9 +13,9 @@ function PartyCards({ list, search, columns, onSeat }) {
 	const matching = useRestaurant((view, now) =>
 		LISTS[list](view, now).filter((party) => !search || matchesSearch(party, search)),
 	);
-	// A row leaves a frame late, so that drawing the one that scrolls in does not hold up the tap.
+	// Rows come and go just after the rest of a tap's change, because each time a new one is drawn.
 	const settled = useDeferredValue(matching);
-	const shown = matching.length < settled.length ? settled : matching;
+	const shown = matching.length === settled.length ? matching : settled;
 
 	const renderItem = useCallback(
 		({ item }) => <PartyCard party={item} columns={columns} onSeat={onSeat} />,
