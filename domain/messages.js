@@ -15,7 +15,16 @@ export const FAILURE_REASONS = {
 
 export const isUnread = (message) => !message.read;
 export const isOutgoing = (message) => message.direction === "out";
-export const isStale = (message, now) => !!message.template && msBetween(message.at, now) > HOUR;
+
+// Far longer than a text takes when nothing holds it up.
+const HELD_UP_MS = 5000;
+
+/** The failure to give an automatic text that has waited too long to be of use, if it has. */
+export function whyTooLate({ template, at }, { closedAt }, now) {
+	if (!template || msBetween(at, now) < HELD_UP_MS) return undefined;
+	if (msBetween(at, now) > HOUR) return "stale";
+	return closedAt ? "overtaken" : undefined;
+}
 
 /** An automatic text has no point once its party has left the list. */
 export const canRetry = ({ status, failure, template }, party) =>

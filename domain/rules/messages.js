@@ -4,9 +4,9 @@ import {
 	canRetry,
 	FAILURE_REASONS,
 	isOutgoing,
-	isStale,
 	isUnread,
 	messagesOf,
+	whyTooLate,
 } from "../messages.js";
 import { canText } from "../parties.js";
 import { Refusal } from "../refusal.js";
@@ -22,9 +22,9 @@ const failed = (message, failure) => ({ ...message, status: "failed", failure })
 const hasHadAllTexts = (snapshot, partyId) =>
 	messagesOf(snapshot, partyId).filter(isOutgoing).length >= LIMITS.textsPerParty;
 
-function unlessPointless(message, { skipText }, { now }) {
-	if (skipText && message.template) return failed(message, "overtaken");
-	return isStale(message, now) ? failed(message, "stale") : message;
+function unlessPointless(message, party, { skipText }, { now }) {
+	const failure = skipText && message.template ? "overtaken" : whyTooLate(message, party, now);
+	return failure ? failed(message, failure) : message;
 }
 
 /** The text that an action sends by itself. If it cannot go, the text fails and the action does not. */
@@ -33,7 +33,7 @@ export function automaticTexts(snapshot, party, template, args, context) {
 	const body = fillTemplate(snapshot.restaurant.templates[template], snapshot, party);
 	const message = { ...QUEUED, id: context.id, partyId: party.id, template, body, at: context.at };
 	if (hasHadAllTexts(snapshot, party.id)) return [failed(message, "partyLimit")];
-	return [unlessPointless(message, args, context)];
+	return [unlessPointless(message, party, args, context)];
 }
 
 export const withdrawQueuedTexts = (snapshot, partyId) =>
@@ -64,7 +64,9 @@ export function retryMessage(snapshot, args, context) {
 	const template = snapshot.restaurant.templates[message.template];
 	const body = template ? fillTemplate(template, snapshot, party) : message.body;
 	return {
-		messages: [unlessPointless({ ...message, ...QUEUED, body, at: context.at }, args, context)],
+		messages: [
+			unlessPointless({ ...message, ...QUEUED, body, at: context.at }, party, args, context),
+		],
 	};
 }
 

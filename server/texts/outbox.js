@@ -1,5 +1,5 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { isStale } from "@porchlight/domain/messages.js";
+import { whyTooLate } from "@porchlight/domain/messages.js";
 import { setOptedOut } from "@porchlight/domain/rules/guests.js";
 import { recordDelivery } from "@porchlight/domain/rules/messages.js";
 import { shiftTime } from "@porchlight/domain/time.js";
@@ -33,7 +33,7 @@ export function startOutbox(services) {
 			return pause(retryAfterMs, undefined, { signal: stopping.signal }).catch(() => {});
 		}
 		if (failure === "optedOut")
-			await live.write(text.restaurantId, setOptedOut, { phone: text.phone, optedOut: true });
+			await live.write(text.restaurantId, setOptedOut, { phone: text.party.phone, optedOut: true });
 		return record(text, { status: "failed", failure });
 	}
 
@@ -42,8 +42,9 @@ export function startOutbox(services) {
 		const [{ affectedRows }] = await claim(db, { ...text, now: now() });
 		if (!affectedRows) return;
 		try {
-			if (isStale(text, now())) throw new SendFailure("stale");
-			const providerId = await sendText(snapshot, text.phone, text.body);
+			const tooLate = whyTooLate(text, text.party, now());
+			if (tooLate) throw new SendFailure(tooLate);
+			const providerId = await sendText(snapshot, text.party.phone, text.body);
 			await record(text, { status: "sent", providerId });
 			if (providerId) await applyReports(services, providerId);
 		} catch (error) {

@@ -16,7 +16,15 @@ const isThisTry = and(
 
 export const selectUnclaimed = prepared((db) =>
 	db
-		.select({ id, restaurantId, partyId, body, template, at, phone: parties.phone })
+		.select({
+			id,
+			restaurantId,
+			partyId,
+			body,
+			template,
+			at,
+			party: { phone: parties.phone, closedAt: parties.closedAt },
+		})
 		.from(messages)
 		.innerJoin(parties, and(eq(parties.restaurantId, restaurantId), eq(parties.id, partyId)))
 		.where(

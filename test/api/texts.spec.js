@@ -152,6 +152,25 @@ test("a gateway that says to slow down is tried again by itself", async ({ serve
 	expect(server.sms.textsTo(SAM_PHONE)[0]).toContain("on the list");
 });
 
+test("automatic texts that were held up do not follow a party that has since left", async ({
+	server,
+	manager,
+}) => {
+	const slow = gate();
+	server.sms.onNextSend(() => slow.pass().then(failWith("rejected", { retryAfterMs: 1 })));
+	const sam = await addSam(manager);
+	await slow.reached;
+	await manager.post(`/parties/${sam}/notify`);
+	await manager.post(`/parties/${sam}/messages`, { id: "scarf", body: "You left your scarf" });
+	await manager.post(`/parties/${sam}/remove`, { status: "cancelled" });
+	server.clock.advance(10_000);
+	slow.open();
+	await expect
+		.poll(() => manager.thread(sam))
+		.toMatchObject([{ failure: "overtaken" }, { failure: "overtaken" }, { status: "sent" }]);
+	expect(server.sms.textsTo(SAM_PHONE)).toEqual(["You left your scarf"]);
+});
+
 test("a gateway that hangs holds up no write and no other party's text", async ({
 	server,
 	manager,
