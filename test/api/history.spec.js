@@ -88,6 +88,21 @@ test("today counts at once, and an undone seating leaves no wait behind", async 
 	});
 });
 
+test("a shift that runs past midnight counts its later guests on the later day", async ({
+	server,
+	manager,
+}) => {
+	const tables = [await manager.addTable("T1"), await manager.addTable("T2")];
+	server.clock.set("2027-01-01T23:00:00-05:00");
+	await manager.startShift("Ana", tables);
+	await manager.setState(tables[0], "seated", { guestCount: 4 });
+	server.clock.advance(2 * HOUR);
+	await manager.setState(tables[1], "seated", { guestCount: 3 });
+	server.clock.set("2027-01-08T12:00:00-05:00");
+	expect((await manager.get("/stats?days=7")).byServer).toMatchObject([{ name: "Ana", guests: 3 }]);
+	expect((await manager.get("/stats?days=30")).byServer).toMatchObject([{ guests: 7 }]);
+});
+
 test("seven days are today and the six before, in the restaurant's time zone", async ({
 	server,
 }) => {
