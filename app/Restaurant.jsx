@@ -1,7 +1,7 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { useMemo } from "react";
 import { announcementsThrough } from "../components/shell/announcements.jsx";
 import FirstLoad from "../components/shell/FirstLoad.jsx";
+import { useAwakeScreen } from "../hooks/useAwakeScreen.js";
 import { useOpenRestaurant } from "../hooks/useOpenRestaurant.js";
 import { SyncContext } from "../hooks/useRestaurant.js";
 import { useServices } from "../hooks/useServices.js";
@@ -20,7 +20,7 @@ export default function Restaurant({ restaurantId }) {
 		() => ({ sync: sync?.store, seatMode: useSeatModeStore, preferences: usePreferencesStore }),
 		[sync],
 	);
-	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+	useAwakeScreen();
 	if (!sync) return null;
 	return (
 		<SyncContext value={sync}>
