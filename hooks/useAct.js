@@ -5,20 +5,23 @@ import { showError } from "../stores/useToastStore.js";
 import { useSync } from "./useRestaurant.js";
 
 /** Gives what `attempt` returns or, if a rule refuses it, shows why and gives undefined. */
-export function unlessRefused(attempt) {
+export function unlessRefused(attempt, explain = showError) {
 	try {
 		const result = attempt();
 		selectionAsync();
 		return result;
 	} catch (error) {
 		if (!(error instanceof Refusal)) throw error;
-		showError(error);
+		explain(error);
 		return undefined;
 	}
 }
 
-/** Gives `act(name, args)`, which returns the action's id unless it was refused. */
+/** Gives `act(name, args, explain?)`, which returns the action's id unless it was refused. */
 export function useAct() {
 	const sync = useSync();
-	return useCallback((name, args) => unlessRefused(() => sync.dispatch(name, args)), [sync]);
+	return useCallback(
+		(name, args, explain) => unlessRefused(() => sync.dispatch(name, args), explain),
+		[sync],
+	);
 }

@@ -12,6 +12,12 @@ Notifications.setNotificationHandler({
 	}),
 });
 
+const whenTapped = new Map();
+
+Notifications.addNotificationResponseReceivedListener(({ notification }) =>
+	whenTapped.get(notification.request.identifier)?.(),
+);
+
 /** Push on the device's own notifications, raised from the live connection. */
 export const devicePush = {
 	async register() {
@@ -24,14 +30,18 @@ export const devicePush = {
 		return granted ? `local:${newId()}` : null;
 	},
 
-	clear: () => Notifications.dismissAllNotificationsAsync(),
+	clear() {
+		whenTapped.clear();
+		return Notifications.dismissAllNotificationsAsync();
+	},
 
-	async notify(_deviceId, title, body) {
+	async notify(_deviceId, title, body, onTap) {
 		const { granted } = await Notifications.getPermissionsAsync();
 		if (!granted) return;
-		await Notifications.scheduleNotificationAsync({
+		const id = await Notifications.scheduleNotificationAsync({
 			content: { title, body, sound: true },
 			trigger: { channelId: CHANNEL },
 		});
+		whenTapped.set(id, onTap);
 	},
 };

@@ -12,13 +12,14 @@ const review = opening("Review", <AttentionSheet />);
 /** How the host hears, on any screen, of what guests did and of what became of her own changes. */
 export const announcementsThrough = (push) => ({
 	news({ partyId, title, body }) {
-		push.notify(useSessionStore.getState().deviceId, title, body);
+		const action = opening("Open", <ConversationSheet partyId={partyId} />);
+		push.notify(useSessionStore.getState().deviceId, title, body, action.onPress);
 		showToast({
 			slot: "news",
 			tone: "amber",
 			title,
 			body,
-			action: opening("Open", <ConversationSheet partyId={partyId} />),
+			action,
 		});
 	},
 

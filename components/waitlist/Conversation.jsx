@@ -31,6 +31,7 @@ export default function Conversation({ party }) {
 	const thread = useRestaurant((view) => messagesOf(view, partyId));
 	const newestUnread = thread.findLast(isUnread)?.id;
 	const [draft, setDraft] = useState("");
+	const [refusal, setRefusal] = useState(null);
 	const hasDraft = draft.trim() !== "";
 	const scroller = useRef(null);
 	const showLatest = () => scroller.current?.scrollToEnd({ animated: false });
@@ -39,8 +40,14 @@ export default function Conversation({ party }) {
 		if (newestUnread) act("readMessages", { partyId });
 	}, [newestUnread, act, partyId]);
 
+	function write(text) {
+		setDraft(text);
+		setRefusal(null);
+	}
+
 	function send() {
-		if (hasDraft && act("sendMessage", { id: newId(), partyId, body: draft })) setDraft("");
+		if (hasDraft && act("sendMessage", { id: newId(), partyId, body: draft }, setRefusal))
+			write("");
 	}
 
 	const status = party.status === "confirmed" ? "On my way" : PARTY_LOOKS[party.status].label;
@@ -57,6 +64,7 @@ export default function Conversation({ party }) {
 					/>
 				</Stack>
 			)}
+			<Notice message={refusal?.message} />
 			{canText(party) && (
 				<Stack row>
 					<Input
@@ -64,7 +72,8 @@ export default function Conversation({ party }) {
 						placeholder="Write a text"
 						enterKeyHint="send"
 						value={draft}
-						onChangeText={setDraft}
+						invalid={Boolean(refusal)}
+						onChangeText={write}
 						onSubmitEditing={send}
 						style={styles.draft}
 					/>

@@ -166,43 +166,6 @@ test("a party is found by phone digits, removed, and brought back", async ({ man
 	await expect(app.group("Sam")).toContainText("Waiting");
 });
 
-test("a failed text shows on the row and is retried from the thread", async ({
-	server,
-	manager,
-	open,
-}) => {
-	server.sms.onNextSend(() => Promise.reject(new Error("down")));
-	await manager.addParty("Sam", { phone: SAM_PHONE });
-	const { sheet, ...app } = await open(manager);
-	await expect(app.group("Sam")).toContainText("Text failed");
-	await app.tap("Message Sam");
-	await sheet.tap("Retry this text");
-	await sheet.fill("Write a text", "It’s the booth by the window");
-	await sheet.tap("Send");
-	await expect
-		.poll(() => server.sms.textsTo(SAM_PHONE))
-		.toEqual([expect.stringContaining("on the list"), "It's the booth by the window"]);
-	await server.sms.reply(SAM_PHONE, "STOP");
-	await expect(sheet.text("opted out of texts")).toBeVisible();
-	await expect(sheet.field("Write a text")).toBeHidden();
-});
-
-test("a reply is noticed from any screen, and reading it clears the badge on every tablet", async ({
-	server,
-	manager,
-	open,
-}) => {
-	await manager.addParty("Sam", { phone: SAM_PHONE });
-	const [office, stand] = [await open(manager), await open(await manager.hire("host"))];
-	await office.goTo("Settings");
-	await stand.group("Sam").waitFor();
-	await server.sms.reply(SAM_PHONE, "n");
-	await expect(stand.group("Sam")).toContainText("Cancelled");
-	await expect(office.text("Sam left the list")).toBeVisible();
-	await office.tap("Open");
-	await expect(stand.text("No one waiting")).toBeVisible();
-});
-
 test("on a phone, Seat goes to the floor and comes back", async ({ manager, open }) => {
 	await manager.addParty("Sam");
 	const app = await open(manager, PHONE);

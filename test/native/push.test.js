@@ -7,7 +7,9 @@ jest.mock("expo-notifications", () => ({
 	setNotificationChannelAsync: jest.fn(),
 	requestPermissionsAsync: jest.fn(),
 	getPermissionsAsync: jest.fn(),
-	scheduleNotificationAsync: jest.fn(),
+	scheduleNotificationAsync: jest.fn(async ({ content }) => content.title),
+	dismissAllNotificationsAsync: jest.fn(),
+	addNotificationResponseReceivedListener: jest.fn(),
 }));
 
 test.each([false, true])(
@@ -23,3 +25,16 @@ test.each([false, true])(
 		);
 	},
 );
+
+test("a tapped notification opens what it is about, until the restaurant is closed", async () => {
+	Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+	const [[respond]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
+	const tap = (identifier) => respond({ notification: { request: { identifier } } });
+	const opened = [];
+	for (const name of ["Sam", "Priya"])
+		await devicePush.notify("device", name, "omw", () => opened.push(name));
+	tap("Sam");
+	await devicePush.clear();
+	tap("Priya");
+	expect(opened).toEqual(["Sam"]);
+});
