@@ -1,6 +1,7 @@
 import { isFree } from "@porchlight/domain/tables.js";
 import { memo, useState } from "react";
 import useLatestCallback from "use-latest-callback";
+import { useLayout } from "../../hooks/useLayout.js";
 import { useSync } from "../../hooks/useRestaurant.js";
 import { partyToSeat } from "../../stores/useSeatModeStore.js";
 import { openSheet } from "../../stores/useSheetStore.js";
@@ -17,6 +18,7 @@ import { useSeating } from "./useSeating.js";
 
 function LiveFloor() {
 	const sync = useSync();
+	const { isShort } = useLayout();
 	const [roomId, setRoomId] = useState(null);
 	const { seatParty } = useSeating();
 
@@ -42,7 +44,7 @@ function LiveFloor() {
 					</FloorMap>
 				)}
 			</RoomTabs>
-			<Legend />
+			{!isShort && <Legend />}
 		</Stack>
 	);
 }

@@ -24,9 +24,8 @@ const discardQuestion = (discard) => (
 /** The frame of whatever is passed to `openSheet`. While it is `unsaved`, leaving it asks first. */
 export default function Sheet({ title, subtitle, footer, unsaved = false, scrollProps, children }) {
 	const styles = useStyles();
-	const { isPhone, width, height } = useLayout();
 	// Above the keyboard, a phone on its side has no room for a title that stays put.
-	const isShort = isPhone && width > height;
+	const { isPhone, isShort } = useLayout();
 	const insets = useSafeAreaInsets();
 	const discard = useSheetStore((state) => state.discard);
 

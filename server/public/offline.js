@@ -1,7 +1,7 @@
 // The service worker that lets the web app and the guest pages open with no connection.
 // Each page has a store of its own, named by its path, and posts the list of parts that it needs.
 
-importScripts("/notifications.js");
+self.importScripts("/notifications.js");
 
 const PATIENCE_MS = 3000;
 const GUEST_PAGE = /^\/[rp]\/[^/]+$/;
