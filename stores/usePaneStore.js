@@ -1,9 +1,16 @@
 import { create } from "zustand";
 
+// By the clock, because a control that goes away with its tap never hears the finger lift.
+const AWAKE_MS = 500;
+let timer;
+
 export const usePaneStore = create(() => ({ waking: null }));
 
 /** Props for a control that shows the Pane with this `name`, which then gets ready while the finger is down. */
 export const wakesPane = (name) => ({
-	onPressIn: () => usePaneStore.setState({ waking: name }),
-	onPressOut: () => usePaneStore.setState({ waking: null }),
+	onPressIn() {
+		usePaneStore.setState({ waking: name });
+		clearTimeout(timer);
+		timer = setTimeout(() => usePaneStore.setState({ waking: null }), AWAKE_MS);
+	},
 });

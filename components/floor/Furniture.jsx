@@ -14,13 +14,15 @@ const TABLES_IN_A_PATH = 30;
 const SteadyPath = memo(Path);
 
 const joined = (parts, colorsOf) =>
-	[
-		...groupBy(parts, (part) => `${Math.floor(part.index / TABLES_IN_A_PATH)} ${colorsOf(part)}`),
-	].map(([key, alike]) => ({
-		...alike[0],
-		key,
-		d: alike.map(({ d }) => d).join(""),
-	}));
+	[...groupBy(parts, colorsOf)].flatMap(([colors, alike]) => {
+		const pathOf = ({ index }) =>
+			alike.length > TABLES_IN_A_PATH ? Math.floor(index / TABLES_IN_A_PATH) : 0;
+		return [...groupBy(alike, pathOf)].map(([path, some]) => ({
+			...some[0],
+			key: `${colors} ${path}`,
+			d: some.map(({ d }) => d).join(""),
+		}));
+	});
 
 /**
  * Tables and chairs, from `pieces` of `{ table, fill, border, chairs, taken?, takenChairs? }`.

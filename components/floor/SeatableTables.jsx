@@ -1,5 +1,4 @@
 import { fits } from "@porchlight/domain/tables.js";
-import { useDeferredValue } from "react";
 import { useSeatMode } from "../../hooks/useSeatMode.js";
 import { useShowsSections } from "../../hooks/useSections.js";
 import Emphasis from "./Emphasis.jsx";
@@ -8,8 +7,7 @@ import LiveTables from "./LiveTables.jsx";
 /** The live tables. In seat mode those that fit the party come forward, and the rest are dimmed. */
 export default function SeatableTables({ tables, onActivate }) {
 	const { party, table: suggested } = useSeatMode();
-	// The button answers first, because this draws every table again.
-	const showSections = useDeferredValue(useShowsSections());
+	const showSections = useShowsSections();
 	return (
 		<>
 			<LiveTables

@@ -32,7 +32,7 @@ const activating = (onActivate, table) => ({
 });
 
 /** A table's label and `icon`, with a `caption` and a `note` under them and a `tag` over them, always upright. */
-function TableWords({ table, tone, fill, icon, caption, note, tag, name, pressed, onActivate }) {
+function TableWords({ table, tone, icon, caption, note, tag, tagTone, name, pressed, onActivate }) {
 	const styles = useStyles();
 	const { label, w, h, rotation, shape } = table;
 	const isOnEnd = Math.round(rotation / 90) % 2 === 1;
@@ -78,7 +78,7 @@ function TableWords({ table, tone, fill, icon, caption, note, tag, name, pressed
 			{tag && (
 				<Text
 					allowFontScaling={false}
-					style={[styles.tag, sized(Math.min(17, height * 0.22)), { backgroundColor: fill.ink }]}
+					style={[styles.tag, sized(Math.min(17, height * 0.22)), { backgroundColor: tagTone.ink }]}
 				>
 					{tag}
 				</Text>

@@ -23,8 +23,8 @@ export default function Tables({
 	return (
 		<>
 			{wrapFurniture(<Furniture pieces={pieces} />)}
-			{looks.map((look) => (
-				<TableWords key={look.table.id} onActivate={onActivate} {...look} />
+			{looks.map(({ fill, taken, ...words }) => (
+				<TableWords key={words.table.id} onActivate={onActivate} {...words} />
 			))}
 		</>
 	);

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useOpenEditor } from "../../hooks/useOpenEditor.js";
@@ -25,6 +25,8 @@ export default function WaitlistScreen() {
 		const { tables, role } = sync.view();
 		const noTables = { title: "No tables yet", body: WHY_DRAW[role] };
 		if (tables.length > 0) {
+			// After a search it would cover the map.
+			Keyboard.dismiss();
 			enterSeatMode(party);
 		} else if (role === "manager") {
 			askToConfirm({ ...noTables, confirmLabel: "Draw your floor", onConfirm: openEditor });

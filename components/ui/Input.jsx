@@ -9,7 +9,6 @@ export default function Input({
 	style,
 	onBlur,
 	onFocus,
-	onSubmitEditing,
 	...props
 }) {
 	const styles = useStyles();
@@ -22,8 +21,6 @@ export default function Input({
 			placeholderTextColor={color.muted}
 			selectionColor={brand.amber}
 			keyboardAppearance={scheme}
-			// Always handled, or Return in a sheet would have a browser post the form and reload.
-			onSubmitEditing={() => onSubmitEditing?.()}
 			onFocus={() => {
 				setFocused(true);
 				onFocus?.();

@@ -44,6 +44,8 @@ export default function Pane({ name, shown, children }) {
 			<IsShownContext value={use(IsShownContext) && shown}>
 				<View
 					aria-hidden={!shown}
+					// Or a device would move the children to another parent each time that the pane is shown.
+					collapsable={false}
 					style={[styles.pane, !shown && styles.behind, !isAwake && styles.asleep]}
 				>
 					{isFilled && children}

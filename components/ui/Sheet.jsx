@@ -1,10 +1,11 @@
 import { useEffect } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../hooks/useLayout.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import { leaveSheet, useSheetStore } from "../../stores/useSheetStore.js";
 import Button from "./Button.jsx";
+import Form from "./Form";
 import IconButton from "./IconButton.jsx";
 import Stack from "./Stack.jsx";
 import Text from "./Text.jsx";
@@ -43,12 +44,8 @@ export default function Sheet({ title, subtitle, footer, unsaved = false, scroll
 		</Stack>
 	);
 
-	// A form, or a browser's autofill reads the whole page whenever one of its fields takes the focus.
 	return (
-		<View
-			role="form"
-			style={[styles.sheet, isPhone && [styles.onPhone, { paddingBottom: insets.bottom }]]}
-		>
+		<Form style={[styles.sheet, isPhone && [styles.onPhone, { paddingBottom: insets.bottom }]]}>
 			{!isShort && header}
 			<ScrollView
 				keyboardShouldPersistTaps="handled"
@@ -63,7 +60,7 @@ export default function Sheet({ title, subtitle, footer, unsaved = false, scroll
 					{discard ? discardQuestion(discard) : footer}
 				</Stack>
 			)}
-		</View>
+		</Form>
 	);
 }
 

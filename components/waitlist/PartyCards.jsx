@@ -1,5 +1,6 @@
+import { findById } from "@porchlight/domain/lists.js";
 import { doneParties, matchesSearch, partiesOnList } from "@porchlight/domain/parties.js";
-import { memo, useCallback, useDeferredValue } from "react";
+import { memo, useDeferredValue } from "react";
 import { FlatList } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
@@ -13,26 +14,25 @@ function PartyCards({ list, search, columns, onSeat }) {
 	const matching = useRestaurant((view, now) =>
 		LISTS[list](view, now).filter((party) => !search || matchesSearch(party, search)),
 	);
-	// Rows come and go just after the rest of a tap's change, because each time a new one is drawn.
+	// A row that leaves is emptied at once. The list then takes its time over drawing the one that moves up.
 	const settled = useDeferredValue(matching);
-	const shown = matching.length === settled.length ? matching : settled;
+	const rows = matching.length < settled.length ? settled : matching;
 
-	const renderItem = useCallback(
-		({ item }) => <PartyCard party={item} columns={columns} onSeat={onSeat} />,
-		[columns, onSeat],
-	);
+	function renderItem({ item }) {
+		const party = findById(matching, item.id);
+		return party ? <PartyCard party={party} columns={columns} onSeat={onSeat} /> : null;
+	}
 
 	return (
 		<FlatList
 			key={columns}
-			data={shown}
+			data={rows}
 			numColumns={columns}
 			renderItem={renderItem}
 			ListEmptyComponent={<NoParties list={list} search={search} />}
 			initialNumToRender={6}
 			maxToRenderPerBatch={2}
 			windowSize={3}
-			strictMode
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.cards}
 		/>

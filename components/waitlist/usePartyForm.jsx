@@ -59,7 +59,7 @@ export function usePartyForm(party, onAdded) {
 	const form = useCheckedForm(partyForm(country), { defaultValues }, party ? edit : add);
 
 	const setSize = useLatestCallback((size) => {
-		form.setValue("size", size, { shouldValidate: true });
+		form.setValue("size", size, { shouldValidate: true, shouldDirty: true });
 		if (quoteFollowsSize) form.setValue("quotedMin", quote(size));
 	});
 

@@ -97,3 +97,17 @@ test("a reply is noticed from any screen, and reading it clears the badge on eve
 	await office.tap("Open");
 	await expect(stand.text("No one waiting")).toBeVisible();
 });
+
+test("Shift and Return in a text does not have the browser post a form", async ({
+	manager,
+	open,
+}) => {
+	await manager.addParty("Sam", { phone: SAM_PHONE });
+	const { sheet, page, ...app } = await open(manager);
+	await app.tap("Message Sam");
+	await page.evaluate(() =>
+		addEventListener("submit", (event) => (window.wasPosted = !event.defaultPrevented)),
+	);
+	await sheet.field("Write a text").press("Shift+Enter");
+	expect(await page.evaluate(() => window.wasPosted)).toBe(false);
+});

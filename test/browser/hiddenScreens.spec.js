@@ -73,3 +73,18 @@ test("the list keeps its place through a look at Done and at the editor", async 
 	for (const button of ["Edit map", "Done"]) await app.tap(button);
 	await expect(app.group("Party 9")).toBeInViewport();
 });
+
+test("the keyboard cannot reach the list under the editor, however often it is opened", async ({
+	manager,
+	open,
+}) => {
+	await manager.addTable("T1");
+	await manager.addParty("Sam");
+	const app = await open(manager);
+	const notify = await app.button("Notify Sam").elementHandle();
+	const takesFocus = () =>
+		notify.evaluate((button) => button.focus() ?? document.activeElement === button);
+	expect(await takesFocus()).toBe(true);
+	for (const button of ["Edit map", "Done", "Edit map"]) await app.tap(button);
+	await expect.poll(takesFocus).toBe(false);
+});

@@ -220,3 +220,12 @@ test("walk-ins can be seated from an earlier time, typed and ended with Return",
 	await sheet.tap("Seat 3 guests");
 	await expect(app.table("T1")).toContainText("25 min");
 });
+
+test("a size chosen with one tap is not lost without a question", async ({ manager, open }) => {
+	await manager.addParty("Sam");
+	const { sheet, ...app } = await open(manager);
+	await app.tap("Edit Sam");
+	await sheet.radio("6").tap();
+	await sheet.tap("Close");
+	await expect(sheet.button("Discard")).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { buildReport, summariseParties } from "@porchlight/domain/stats.js";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { BackHandler, Dimensions, Keyboard, Platform } from "react-native";
 import App from "../../app/App.jsx";
 import { askForLicenseKey } from "../../components/settings/LicenseKeySheet.jsx";
 import { Unreachable } from "../../services/api.js";
@@ -111,6 +111,23 @@ describe.each([
 		await tap("Turn on notifications");
 		expect(push.register).toHaveBeenCalled();
 		expectText("2/80 seated");
+	});
+
+	test("seat mode puts the keyboard away, and holds Android's Back only while it shows", async () => {
+		const [dismiss, listeners] = [jest.spyOn(Keyboard, "dismiss").mockClear(), new Set()];
+		jest.spyOn(BackHandler, "addEventListener").mockImplementation((_event, listener) => {
+			listeners.add(listener);
+			return { remove: () => listeners.delete(listener) };
+		});
+		await atWork();
+		const before = listeners.size;
+		await tap("Seat Sam");
+		expect(dismiss).toHaveBeenCalled();
+		expect(listeners.size - before).toBe(Platform.OS === "android" ? 1 : 0);
+		await tap("Floor", "tab");
+		await activateTable("T1");
+		expectText("5/80 seated");
+		expect(listeners.size).toBe(before);
 	});
 
 	test("the waitlist, its sheets and the live floor", async () => {
