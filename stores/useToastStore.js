@@ -24,7 +24,9 @@ const keepOnly = (isKept) =>
 
 export const hideToast = (id) => keepOnly((toast) => toast.id !== id);
 
-export const hideOutcome = () => keepOnly(({ slot }) => slot !== "outcome");
+export const isOutcome = ({ slot }) => slot === "outcome";
+
+export const hideOutcome = () => keepOnly((toast) => !isOutcome(toast));
 
 /** For when a restaurant closes: its toasts name its guests, and their buttons act on its data. */
 export const hideRestaurantToasts = () => keepOnly(({ slot }) => slot === "account");

@@ -20,6 +20,10 @@ export default function FloorMap({ room, onTapTable, children }) {
 		refit();
 	}, [extent, view.size]);
 
+	// Wherever she had moved it to may be off the screen once that has turned.
+	const fit = useEffectEvent(() => view.fit(tables));
+	useEffect(() => fit(), [view.size?.width]);
+
 	if (tables.length === 0) return <NoTables room={room} />;
 	return (
 		<Stack grow>

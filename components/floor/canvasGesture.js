@@ -49,7 +49,9 @@ export function canvasGesture({
 
 	const abandon = () => {
 		"worklet";
-		if (touch.get()?.mode === "edit") scheduleOnRN(onRelease, null);
+		const mode = touch.get()?.mode;
+		if (mode === "edit") scheduleOnRN(onRelease, null);
+		if (mode === "pan" || mode === "pinch") scheduleOnRN(onViewMoved);
 		touch.set(null);
 	};
 

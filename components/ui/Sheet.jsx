@@ -23,17 +23,26 @@ const discardQuestion = (discard) => (
 );
 
 /** The frame of whatever is passed to `openSheet`. While it is `unsaved`, leaving it asks first. */
-export default function Sheet({ title, subtitle, footer, unsaved = false, scrollProps, children }) {
+export default function Sheet({
+	title,
+	subtitle,
+	footer,
+	unsaved = false,
+	keepsTitle,
+	scrollProps,
+	children,
+}) {
 	const styles = useStyles();
-	// Above the keyboard, a phone on its side has no room for a title that stays put.
 	const { isPhone, isShort } = useLayout();
+	// Above the keyboard, a phone on its side has no room for a title that stays put.
+	const titleScrolls = isShort && !keepsTitle;
 	const insets = useSafeAreaInsets();
 	const discard = useSheetStore((state) => state.discard);
 
 	useEffect(() => useSheetStore.setState({ unsaved }), [unsaved]);
 
 	const header = (
-		<Stack row style={!isShort && styles.header}>
+		<Stack row style={!titleScrolls && styles.header}>
 			<Stack grow gap="none">
 				<Text id="sheet-title" variant="title" role="heading" aria-level={2} numberOfLines={2}>
 					{title}
@@ -46,13 +55,13 @@ export default function Sheet({ title, subtitle, footer, unsaved = false, scroll
 
 	return (
 		<Form style={[styles.sheet, isPhone && [styles.onPhone, { paddingBottom: insets.bottom }]]}>
-			{!isShort && header}
+			{!titleScrolls && header}
 			<ScrollView
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.body}
 				{...scrollProps}
 			>
-				{isShort && header}
+				{titleScrolls && header}
 				{children}
 			</ScrollView>
 			{footer && (

@@ -2,19 +2,16 @@ import { isUnread, messagesOf } from "@porchlight/domain/messages.js";
 import { canText, isOpen } from "@porchlight/domain/parties.js";
 import { formatPhone } from "@porchlight/domain/phone.js";
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
 import { PARTY_LOOKS } from "../../constants/statuses.js";
 import { useAct } from "../../hooks/useAct.js";
 import { usePartyActions } from "../../hooks/usePartyActions.js";
 import { useProfile, useRestaurant } from "../../hooks/useRestaurant.js";
-import { newId } from "../../services/ids.js";
 import { replaceSheet } from "../../stores/useSheetStore.js";
 import Button from "../ui/Button.jsx";
-import IconButton from "../ui/IconButton.jsx";
-import Input from "../ui/Input.jsx";
 import Notice from "../ui/Notice.jsx";
 import Sheet from "../ui/Sheet.jsx";
 import Stack from "../ui/Stack.jsx";
+import TextComposer from "./TextComposer.jsx";
 import ThreadMessage from "./ThreadMessage.jsx";
 import PartySheet from "./PartySheet.jsx";
 
@@ -31,7 +28,7 @@ export default function Conversation({ party }) {
 	const thread = useRestaurant((view) => messagesOf(view, partyId));
 	const newestUnread = thread.findLast(isUnread)?.id;
 	const [draft, setDraft] = useState("");
-	const [refusal, setRefusal] = useState(null);
+	const [isTyping, setIsTyping] = useState(false);
 	const hasDraft = draft.trim() !== "";
 	const scroller = useRef(null);
 	const showLatest = () => scroller.current?.scrollToEnd({ animated: false });
@@ -39,16 +36,6 @@ export default function Conversation({ party }) {
 	useEffect(() => {
 		if (newestUnread) act("readMessages", { partyId });
 	}, [newestUnread, act, partyId]);
-
-	function write(text) {
-		setDraft(text);
-		setRefusal(null);
-	}
-
-	function send() {
-		if (hasDraft && act("sendMessage", { id: newId(), partyId, body: draft }, setRefusal))
-			write("");
-	}
 
 	const status = party.status === "confirmed" ? "On my way" : PARTY_LOOKS[party.status].label;
 	const composer = (
@@ -64,28 +51,8 @@ export default function Conversation({ party }) {
 					/>
 				</Stack>
 			)}
-			<Notice message={refusal?.message} />
 			{canText(party) && (
-				<Stack row>
-					<Input
-						aria-label="Write a text"
-						placeholder="Write a text"
-						enterKeyHint="send"
-						value={draft}
-						invalid={Boolean(refusal)}
-						onChangeText={write}
-						onSubmitEditing={send}
-						style={styles.draft}
-					/>
-					<IconButton
-						icon="send"
-						label="Send"
-						tone="amber"
-						disabled={!hasDraft}
-						onPress={send}
-						style={styles.send}
-					/>
-				</Stack>
+				<TextComposer partyId={partyId} draft={draft} onDraft={setDraft} onTyping={setIsTyping} />
 			)}
 		</Stack>
 	);
@@ -101,6 +68,7 @@ export default function Conversation({ party }) {
 				.filter(Boolean)
 				.join(" · ")}
 			unsaved={hasDraft && canText(party)}
+			keepsTitle={!isTyping}
 			scrollProps={{
 				ref: scroller,
 				tabIndex: 0,
@@ -121,5 +89,3 @@ export default function Conversation({ party }) {
 		</Sheet>
 	);
 }
-
-const styles = StyleSheet.create({ draft: { flex: 1 }, send: { width: 48, height: 48 } });

@@ -1,7 +1,7 @@
 import { colord } from "colord";
 import { themeFor } from "../../constants/theme.js";
 import { expect, test } from "../support/browser.js";
-import { PHONE } from "../support/chromium.js";
+import { PHONE_ON_SIDE } from "../support/chromium.js";
 import { setMonthlyUsage } from "../support/usage.js";
 
 const expectInk = (locator, tone) =>
@@ -35,7 +35,7 @@ test("a phone on its side has the figures too, and its switch closes the list to
 	visitor,
 	open,
 }) => {
-	const app = await open(manager, { ...PHONE, viewport: { width: 844, height: 390 } });
+	const app = await open(manager, PHONE_ON_SIDE);
 	await expect(app.text("0/80 seated")).toBeInViewport();
 	await app.toggle("List open").tap();
 	await expect

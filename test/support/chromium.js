@@ -17,3 +17,4 @@ const touchScreen = (width, height) => ({
 export const TABLET = touchScreen(1180, 820);
 export const UPRIGHT_TABLET = touchScreen(820, 1180);
 export const PHONE = touchScreen(390, 844);
+export const PHONE_ON_SIDE = touchScreen(844, 390);
