@@ -9,6 +9,9 @@ export const enterSeatMode = (party) =>
 
 export const leaveSeatMode = () => useSeatModeStore.setState({ partyId: null });
 
+export const onLeavingSeatMode = (listener) =>
+	useSeatModeStore.subscribe(({ partyId }, before) => before.partyId && !partyId && listener());
+
 /** The party that seat mode is about, for as long as it still needs a table. */
 export function partyToSeat({ parties }, { partyId, moving } = useSeatModeStore.getState()) {
 	const party = partyId && findById(parties, partyId);

@@ -1,13 +1,16 @@
 import { tablesInRoom } from "@porchlight/domain/tables.js";
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
+import { useTabSpan } from "../../hooks/useTabSpan.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import { wakesPane } from "../../stores/usePaneStore.js";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 import Touchable from "../ui/Touchable.jsx";
+
+const GLIMPSE_OF_TAB_BEFORE = 60;
 
 /** `describe(tables)` gives the line under each room's name, and `actions` stand at the bar's end. */
 export default function RoomTabBar({
@@ -30,14 +33,24 @@ export default function RoomTabBar({
 		}, [isBehind, navigation, current.id]),
 	);
 
+	const scroller = useRef(null);
+	const { left: start, measure } = useTabSpan(
+		rooms.map(({ id }) => id),
+		rooms.indexOf(current),
+	);
+	useEffect(() => {
+		scroller.current.scrollTo({ x: Math.max(0, start - GLIMPSE_OF_TAB_BEFORE) });
+	}, [start]);
+
 	return (
 		<Stack row style={styles.bar}>
-			<ScrollView horizontal showsHorizontalScrollIndicator={false}>
+			<ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
 				<Stack row gap="none" role="tablist" aria-label="Rooms">
 					{rooms.map((room) => (
 						<Touchable
 							key={room.id}
 							role="tab"
+							onLayout={measure(room.id)}
 							aria-selected={room === current}
 							onPress={() => onChange(room.id)}
 							{...wakesPane(room.id)}

@@ -18,7 +18,7 @@ export default function ServersScreen() {
 	const isManager = useIsManager();
 	const [assigningId, setAssigningId] = useState(null);
 	const assigning = useRestaurant((view) =>
-		view.shifts.find((shift) => shift.id === assigningId && isRunning(shift)),
+		view.shifts.find((shift) => isManager && shift.id === assigningId && isRunning(shift)),
 	);
 	return (
 		<View style={[styles.fill, isWide && styles.sideBySide]}>

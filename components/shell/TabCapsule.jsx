@@ -1,7 +1,7 @@
-import { useState } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useLayout } from "../../hooks/useLayout.js";
+import { useTabSpan } from "../../hooks/useTabSpan.js";
 import { themedStyles, useTheme } from "../../hooks/useTheme.js";
 import Badge from "../ui/Badge.jsx";
 import Icon from "../ui/Icon.jsx";
@@ -16,26 +16,17 @@ export default function TabCapsule(navigator) {
 	const styles = useStyles();
 	const tabs = useTabs(navigator);
 	const hasRoomForIcons = useLayout().width / useTheme().textScale >= WIDTH_FOR_ICONS;
-	const [widths, setWidths] = useState({});
-	const spans = tabs.map(({ name }) => widths[name] ?? 0);
-	const { index } = navigator.state;
-	const left = spans.slice(0, index).reduce((sum, width) => sum + width, 0);
+	const { measure, ...span } = useTabSpan(
+		tabs.map(({ name }) => name),
+		navigator.state.index,
+	);
 
 	return (
 		<View style={styles.capsule}>
 			<View role="tablist" style={styles.tabs}>
-				{spans[index] > 0 && (
-					<Animated.View style={[styles.highlight, SLIDE, { left, width: spans[index] }]} />
-				)}
+				{span.width > 0 && <Animated.View style={[styles.highlight, SLIDE, span]} />}
 				{tabs.map(({ name, icon, tone, badge, touch }) => (
-					<Touchable
-						key={name}
-						onLayout={({ nativeEvent }) =>
-							setWidths((known) => ({ ...known, [name]: nativeEvent.layout.width }))
-						}
-						style={styles.tab}
-						{...touch}
-					>
+					<Touchable key={name} onLayout={measure(name)} style={styles.tab} {...touch}>
 						{hasRoomForIcons && <Icon name={icon} tone={tone} />}
 						<Text variant="strong" tone={tone}>
 							{name}

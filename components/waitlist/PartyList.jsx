@@ -1,9 +1,10 @@
 import { isUnread } from "@porchlight/domain/messages.js";
 import { openParties, partiesOnList } from "@porchlight/domain/parties.js";
-import { memo, useCallback, useState } from "react";
+import { memo, useCallback, useDeferredValue, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useRestaurant } from "../../hooks/useRestaurant.js";
 import { themedStyles } from "../../hooks/useTheme.js";
+import { onLeavingSeatMode } from "../../stores/useSeatModeStore.js";
 import { openSheet } from "../../stores/useSheetStore.js";
 import Badge from "../ui/Badge.jsx";
 import Button from "../ui/Button.jsx";
@@ -24,10 +25,14 @@ function PartyList({ columns, besideAdd, onSeat }) {
 	const styles = useStyles();
 	const [list, setList] = useState("waiting");
 	const [search, setSearch] = useState("");
+	const searchedFor = useDeferredValue(search);
 	const [openCount, unreadInDone] = useRestaurant((view) => [
 		openParties(view).length,
 		countUnreadInDone(view),
 	]);
+
+	// A party that was looked up to be seated would leave "No match" behind.
+	useEffect(() => onLeavingSeatMode(() => setSearch("")), []);
 
 	const addParty = useCallback(() => {
 		function showWholeList() {
@@ -65,7 +70,7 @@ function PartyList({ columns, besideAdd, onSeat }) {
 					<Pane key={name} shown={name === list}>
 						<PartyCards
 							list={name}
-							search={name === list ? search : ""}
+							search={name === list ? searchedFor : ""}
 							columns={columns}
 							onSeat={onSeat}
 						/>

@@ -1,5 +1,6 @@
 import { overlappingIds } from "@porchlight/domain/floor/overlap.js";
 import { groupBy } from "@porchlight/domain/lists.js";
+import { PHONE } from "../support/chromium.js";
 import { expect, test } from "../support/editor.js";
 import { centerOf, offset } from "../support/fingers.js";
 
@@ -212,4 +213,14 @@ test("rooms are renamed, reordered and deleted", async ({ editing, manager }) =>
 	}
 	await expect(editor.text("No rooms")).toBeVisible();
 	await expect.poll(manager.snapshot).toMatchObject({ rooms: [], tables: [] });
+});
+
+test("a new room's tab is scrolled into view", async ({ manager, open }) => {
+	for (const name of ["Dining room", "Cocktail bar", "Garden patio"]) await manager.addRoom(name);
+	const { sheet, ...app } = await open(manager, PHONE);
+	await app.goTo("Floor");
+	for (const button of ["Edit map", "Add room"]) await app.tap(button);
+	await sheet.frame.getByRole("textbox").fill("Cellar");
+	await app.page.keyboard.press("Enter");
+	await expect(app.page.getByRole("tab", { name: "Cellar" })).toBeInViewport({ ratio: 0.9 });
 });

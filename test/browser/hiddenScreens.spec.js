@@ -88,3 +88,29 @@ test("the keyboard cannot reach the list under the editor, however often it is o
 	for (const button of ["Edit map", "Done", "Edit map"]) await app.tap(button);
 	await expect.poll(takesFocus).toBe(false);
 });
+
+for (const [place, enter, sign, afterwards] of [
+	["Analytics", (app) => app.goTo("Analytics"), "7 days", "No one waiting"],
+	["the editor", (app) => app.tap("Edit map"), "Floor map", "No one waiting"],
+	[
+		"a section",
+		(app) => app.goTo("Servers").then(() => app.tap("Assign tables to Ana")),
+		"give them to Ana",
+		"fewest guests",
+	],
+]) {
+	test(`a manager who is made a host while in ${place} gets a host's screen`, async ({
+		manager,
+		open,
+	}) => {
+		await manager.startShift("Ana", [await manager.addTable("T1")]);
+		const deputy = await manager.hire("manager");
+		const { id } = (await manager.get("/members")).find(({ email }) => email === deputy.email);
+		const app = await open(deputy);
+		await enter(app);
+		await app.text(sign).waitFor();
+		await manager.patch(`/members/${id}`, { role: "host" });
+		await expect(app.text(sign)).toBeHidden();
+		expect(await app.text(afterwards).isVisible()).toBe(true);
+	});
+}

@@ -229,3 +229,16 @@ test("a size chosen with one tap is not lost without a question", async ({ manag
 	await sheet.tap("Close");
 	await expect(sheet.button("Discard")).toBeVisible();
 });
+
+test("the whole list is back once a party that was looked up has been seated", async ({
+	manager,
+	open,
+}) => {
+	await manager.addTable("T1");
+	for (const name of ["Priya", "Sam"]) await manager.addParty(name);
+	const app = await open(manager);
+	await app.fill("Find by name or phone", "sam");
+	await expect(app.group("Priya")).toBeHidden();
+	await app.seat("Sam", "T1");
+	await expect(app.group("Priya")).toBeVisible();
+});
