@@ -1,3 +1,4 @@
+import { tablesInRoom } from "@porchlight/domain/tables.js";
 import { createContext, use } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useShownStore } from "./useShownStore.js";
@@ -23,3 +24,5 @@ export const useRestaurant = (select) => useSyncState(onlyWhenChanged(select));
 export const useProfile = () => useRestaurant((view) => view.restaurant);
 
 export const useIsManager = () => useRestaurant((view) => view.role === "manager");
+
+export const useRoomTables = (room) => useRestaurant((view) => tablesInRoom(view, room.id));

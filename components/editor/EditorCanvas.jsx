@@ -34,7 +34,7 @@ export default function EditorCanvas({ room, tables, overlapping, view, actions 
 			<Canvas
 				label={`Editing ${room.name}`}
 				view={view}
-				tables={tables}
+				readTables={() => tables}
 				onTap={tapTable}
 				editing={editing}
 			>

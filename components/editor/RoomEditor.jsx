@@ -1,11 +1,10 @@
 import { overlappingIds } from "@porchlight/domain/floor/overlap.js";
-import { tablesInRoom } from "@porchlight/domain/tables.js";
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { useCamera } from "../../hooks/useCamera.js";
 import { useLayout } from "../../hooks/useLayout.js";
-import { useRestaurant } from "../../hooks/useRestaurant.js";
+import { useRoomTables } from "../../hooks/useRestaurant.js";
 import { useTableActions } from "../../hooks/useTableActions.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import { openSheet } from "../../stores/useSheetStore.js";
@@ -20,7 +19,7 @@ const ROOM_FOR_HANDLES = 52;
 export default function RoomEditor({ room }) {
 	const styles = useStyles();
 	const { isWide } = useLayout();
-	const tables = useRestaurant((snapshot) => tablesInRoom(snapshot, room.id));
+	const tables = useRoomTables(room);
 	const overlapping = useMemo(() => overlappingIds(tables), [tables]);
 	const view = useCamera(ROOM_FOR_HANDLES);
 	const actions = useTableActions(room.id, view);

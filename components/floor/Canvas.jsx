@@ -15,13 +15,13 @@ import { canvasGesture } from "./canvasGesture.js";
 import { usePointerExtras } from "./usePointerExtras";
 
 /** A room that pans and zooms, with `children` drawn in floor units. `onTap` gets the table hit, if any. */
-export default function Canvas({ label, view, tables, onTap, editing, children }) {
+export default function Canvas({ label, view, readTables, onTap, editing, children }) {
 	const { camera, viewport, onViewMoved } = view;
 	const touch = useSharedValue(null);
 	const ref = usePointerExtras(view.zoomBy);
 	const tapAt = useLatestCallback((finger, seenBy) => {
 		if (isStrayTap(touch, finger.absoluteX, finger.absoluteY)) return;
-		onTap(tableAt(tables, toRoom(seenBy, finger), seenBy.scale));
+		onTap(tableAt(readTables(), toRoom(seenBy, finger), seenBy.scale));
 	});
 	const gesture = useMemo(
 		() => canvasGesture({ camera, viewport, touch, onViewMoved, onTap: tapAt, ...editing }),
@@ -55,7 +55,7 @@ export default function Canvas({ label, view, tables, onTap, editing, children }
 }
 
 const styles = StyleSheet.create({
-	window: { flex: 1, overflow: "hidden" },
+	window: { flex: 1, overflow: "hidden", contain: "strict" },
 	room: {
 		position: "absolute",
 		width: ROOM.width,

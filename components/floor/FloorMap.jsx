@@ -3,43 +3,45 @@ import { tablesInRoom } from "@porchlight/domain/tables.js";
 import { useEffect, useEffectEvent } from "react";
 import { StyleSheet } from "react-native";
 import { useCamera } from "../../hooks/useCamera.js";
-import { useRestaurant } from "../../hooks/useRestaurant.js";
+import { useRestaurant, useSync } from "../../hooks/useRestaurant.js";
 import IconButton from "../ui/IconButton.jsx";
 import Stack from "../ui/Stack.jsx";
 import Canvas from "./Canvas.jsx";
 import NoTables from "./NoTables.jsx";
 
-/** A room in service, drawn by `children(tables)`. It stays fitted until the host moves it. */
+/** A room in service, whose `children` draw the tables. It stays fitted until the host moves it. */
 export default function FloorMap({ room, onTapTable, children }) {
-	const tables = useRestaurant((snapshot) => tablesInRoom(snapshot, room.id));
+	const sync = useSync();
 	const view = useCamera();
-	const extent = JSON.stringify(boxAround(tables));
-	const refit = useEffectEvent(() => view.moved || view.fit(tables));
+	const readTables = () => tablesInRoom(sync.view(), room.id);
+	const extent = useRestaurant((snapshot) => {
+		const tables = tablesInRoom(snapshot, room.id);
+		return tables.length > 0 && boxAround(tables);
+	});
+	const fit = useEffectEvent(
+		(evenIfMoved) => (evenIfMoved || !view.moved) && view.fit(readTables()),
+	);
 
-	useEffect(() => {
-		refit();
-	}, [extent, view.size]);
-
+	useEffect(() => void fit(false), [extent, view.size]);
 	// Wherever she had moved it to may be off the screen once that has turned.
-	const fit = useEffectEvent(() => view.fit(tables));
-	useEffect(() => fit(), [view.size?.width]);
+	useEffect(() => void fit(true), [view.size?.width]);
 
-	if (tables.length === 0) return <NoTables room={room} />;
+	if (!extent) return <NoTables room={room} />;
 	return (
 		<Stack grow>
 			<Canvas
 				label={`Map of ${room.name}`}
 				view={view}
-				tables={tables}
+				readTables={readTables}
 				onTap={(table) => table && onTapTable(table)}
 			>
-				{children(tables)}
+				{children}
 			</Canvas>
 			{view.moved && (
 				<IconButton
 					icon="scan"
 					label="Fit the map"
-					onPress={() => view.fit(tables)}
+					onPress={() => view.fit(readTables())}
 					style={styles.fit}
 				/>
 			)}

@@ -9,12 +9,24 @@ import Icon from "../ui/Icon.jsx";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
 
+/** Each figure reads the tables for itself, so that a seating draws only those that change. */
+function Figure({ of }) {
+	return (
+		<Text variant="caption" tone="muted">
+			{useRestaurant((view) => of(view.tables))}
+		</Text>
+	);
+}
+
+const countIn = (state) => (tables) =>
+	`${tables.filter((table) => table.state === state).length} ${TABLE_STATE_NAMES[state].toLowerCase()}`;
+
 export default function Legend() {
 	const showSections = useShowsSections();
 	const styles = useStyles();
-	const tables = useRestaurant((view) => view.tables);
+	const hasTables = useRestaurant((view) => view.tables.length > 0);
 	const servers = [...new Set(useSections().values())];
-	if (tables.length === 0) return null;
+	if (!hasTables) return null;
 	return (
 		<Stack style={styles.legend}>
 			{showSections && (
@@ -38,15 +50,10 @@ export default function Legend() {
 				{TABLE_STATES.map((state) => (
 					<Stack key={state} row gap="xs">
 						<Icon name={TABLE_LOOKS[state].icon} size={14} tone={TABLE_LOOKS[state].tone} />
-						<Text variant="caption" tone="muted">
-							{tables.filter((table) => table.state === state).length}{" "}
-							{TABLE_STATE_NAMES[state].toLowerCase()}
-						</Text>
+						<Figure of={countIn(state)} />
 					</Stack>
 				))}
-				<Text variant="caption" tone="muted">
-					{countOf(seatCount(tables), "seat")}
-				</Text>
+				<Figure of={(tables) => countOf(seatCount(tables), "seat")} />
 			</Stack>
 		</Stack>
 	);

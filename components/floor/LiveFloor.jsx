@@ -40,7 +40,7 @@ function LiveFloor() {
 			>
 				{(room) => (
 					<FloorMap room={room} onTapTable={tapTable}>
-						{(tables) => <SeatableTables tables={tables} onActivate={tapTable} />}
+						<SeatableTables room={room} onActivate={tapTable} />
 					</FloorMap>
 				)}
 			</RoomTabs>

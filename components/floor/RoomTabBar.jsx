@@ -1,8 +1,7 @@
-import { tablesInRoom } from "@porchlight/domain/tables.js";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
-import { useRestaurant } from "../../hooks/useRestaurant.js";
+import { useRoomTables } from "../../hooks/useRestaurant.js";
 import { useTabSpan } from "../../hooks/useTabSpan.js";
 import { themedStyles } from "../../hooks/useTheme.js";
 import { wakesPane } from "../../stores/usePaneStore.js";
@@ -11,6 +10,10 @@ import Text from "../ui/Text.jsx";
 import Touchable from "../ui/Touchable.jsx";
 
 const GLIMPSE_OF_TAB_BEFORE = 60;
+
+function Description({ room, describe }) {
+	return describe(useRoomTables(room));
+}
 
 /** `describe(tables)` gives the line under each room's name, and `actions` stand at the bar's end. */
 export default function RoomTabBar({
@@ -23,7 +26,6 @@ export default function RoomTabBar({
 	actions,
 }) {
 	const styles = useStyles();
-	const tables = useRestaurant((view) => view.tables);
 	const isBehind = state.routes[state.index].name !== current.id;
 
 	// Only in focus, since navigating from a tab that is not showing would bring that tab forward.
@@ -60,7 +62,7 @@ export default function RoomTabBar({
 								{room.name}
 							</Text>
 							<Text variant="caption" tone={room === current ? "amber" : "muted"} numberOfLines={1}>
-								{describe(tablesInRoom({ tables }, room.id))}
+								<Description room={room} describe={describe} />
 							</Text>
 						</Touchable>
 					))}

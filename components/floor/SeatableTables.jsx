@@ -1,11 +1,13 @@
 import { fits } from "@porchlight/domain/tables.js";
+import { useRoomTables } from "../../hooks/useRestaurant.js";
 import { useSeatMode } from "../../hooks/useSeatMode.js";
 import { useShowsSections } from "../../hooks/useSections.js";
 import Emphasis from "./Emphasis.jsx";
 import LiveTables from "./LiveTables.jsx";
 
 /** The live tables. In seat mode those that fit the party come forward, and the rest are dimmed. */
-export default function SeatableTables({ tables, onActivate }) {
+export default function SeatableTables({ room, onActivate }) {
+	const tables = useRoomTables(room);
 	const { party, table: suggested } = useSeatMode();
 	const showSections = useShowsSections();
 	return (

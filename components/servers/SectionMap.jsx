@@ -1,34 +1,31 @@
 import { findById, toggled } from "@porchlight/domain/lists.js";
-import { sectionOf, shiftOwning } from "@porchlight/domain/shifts.js";
+import { shiftOwning } from "@porchlight/domain/shifts.js";
 import { useState } from "react";
 import useLatestCallback from "use-latest-callback";
 import { useAct } from "../../hooks/useAct.js";
-import { useIsManager, useRestaurant } from "../../hooks/useRestaurant.js";
+import { useIsManager, useRestaurant, useSync } from "../../hooks/useRestaurant.js";
 import { useSections } from "../../hooks/useSections.js";
 import { themedStyles } from "../../hooks/useTheme.js";
-import Emphasis from "../floor/Emphasis.jsx";
 import FloorMap from "../floor/FloorMap.jsx";
-import LiveTables from "../floor/LiveTables.jsx";
 import NoTables from "../floor/NoTables.jsx";
 import RoomTabs from "../floor/RoomTabs.jsx";
 import Stack from "../ui/Stack.jsx";
 import Text from "../ui/Text.jsx";
+import SectionTables from "./SectionTables.jsx";
 
 /** The map by section. While a `shift` is being assigned, a tap gives it a table or takes one back. */
 export default function SectionMap({ shift, onAssign, style }) {
 	const styles = useStyles();
+	const sync = useSync();
 	const act = useAct();
 	const isManager = useIsManager();
 	const [roomId, setRoomId] = useState(null);
 	const sections = useSections();
-	const [shifts, server] = useRestaurant((view) => [
-		view.shifts,
-		findById(view.servers, shift?.serverId),
-	]);
+	const server = useRestaurant((view) => findById(view.servers, shift?.serverId));
 
 	const tapTable = useLatestCallback((table) => {
 		if (shift) act("editShift", { shiftId: shift.id, tableIds: toggled(shift.tableIds, table.id) });
-		else if (isManager) onAssign(shiftOwning({ shifts }, table.id)?.id);
+		else if (isManager) onAssign(shiftOwning(sync.view(), table.id)?.id);
 	});
 
 	function describeRoom(tables) {
@@ -36,19 +33,12 @@ export default function SectionMap({ shift, onAssign, style }) {
 		return unassigned ? `${unassigned} unassigned` : "All assigned";
 	}
 
-	const draw = (tables) => (
-		<>
-			<LiveTables tables={tables} showSections onActivate={tapTable} />
-			{shift && <Emphasis forward={sectionOf({ tables }, shift)} />}
-		</>
-	);
-
 	return (
 		<Stack gap="none" style={style}>
 			<RoomTabs roomId={roomId} onChange={setRoomId} describe={describeRoom} empty={<NoTables />}>
 				{(room) => (
 					<FloorMap room={room} onTapTable={tapTable}>
-						{draw}
+						<SectionTables room={room} shift={shift} onActivate={tapTable} />
 					</FloorMap>
 				)}
 			</RoomTabs>

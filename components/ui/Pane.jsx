@@ -57,7 +57,12 @@ export default function Pane({ name, shown, children }) {
 
 const useStyles = themedStyles(({ color }) => ({
 	// With `pointerEvents` of its own, a browser need not paint it again when a navigator changes them.
-	pane: { ...StyleSheet.absoluteFill, backgroundColor: color.page, pointerEvents: "auto" },
+	pane: {
+		...StyleSheet.absoluteFill,
+		backgroundColor: color.page,
+		pointerEvents: "auto",
+		contain: "strict",
+	},
 	behind: { zIndex: -1 },
 	asleep: Platform.select({ web: { contentVisibility: "hidden" } }),
 }));
