@@ -6,11 +6,9 @@ let timer;
 
 export const usePaneStore = create(() => ({ waking: null }));
 
-/** Props for a control that shows the Pane with this `name`, which then gets ready while the finger is down. */
-export const wakesPane = (name) => ({
-	onPressIn() {
-		usePaneStore.setState({ waking: name });
-		clearTimeout(timer);
-		timer = setTimeout(() => usePaneStore.setState({ waking: null }), AWAKE_MS);
-	},
-});
+/** For the press of a control that shows the Pane with this `name`, which gets ready while the finger is down. */
+export const wakesPane = (name) => () => {
+	usePaneStore.setState({ waking: name });
+	clearTimeout(timer);
+	timer = setTimeout(() => usePaneStore.setState({ waking: null }), AWAKE_MS);
+};

@@ -47,7 +47,13 @@ export default function EditorToolbar({ onDone }) {
 					onPress={() => setPreferences({ snapping: !snapping })}
 				/>
 			</Stack>
-			<Button main label="Done" onPress={onDone} {...wakesPane("Main")} style={styles.done} />
+			<Button
+				main
+				label="Done"
+				onPress={onDone}
+				onPressIn={wakesPane("Main")}
+				style={styles.done}
+			/>
 		</Stack>
 	);
 }

@@ -55,7 +55,7 @@ export default function RoomTabBar({
 							onLayout={measure(room.id)}
 							aria-selected={room === current}
 							onPress={() => onChange(room.id)}
-							{...wakesPane(room.id)}
+							onPressIn={wakesPane(room.id)}
 							style={[styles.tab, room === current && styles.selected]}
 						>
 							<Text variant="strong" tone={room === current ? "plain" : "muted"} numberOfLines={1}>

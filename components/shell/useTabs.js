@@ -19,7 +19,7 @@ export function useTabs({ state, descriptors, navigation }) {
 				"aria-selected": selected,
 				"aria-label": badge ? `${name}, ${badge} unread` : name,
 				onPress: () => navigation.navigate(name),
-				...wakesPane(name),
+				onPressIn: wakesPane(name),
 			},
 		};
 	});

@@ -67,7 +67,7 @@ function PartyButtons({ party, unread, textFailed, onSeat }) {
 				aria-label={`Seat ${name}`}
 				tone={isWaiting ? undefined : "green"}
 				onPress={() => onSeat(party)}
-				{...wakesPane("Seating")}
+				onPressIn={wakesPane("Seating")}
 				style={styles.wide}
 			/>
 			{messageButton}

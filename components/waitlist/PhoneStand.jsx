@@ -4,9 +4,10 @@ import LiveFloor from "../floor/LiveFloor.jsx";
 import Pane from "../ui/Pane.jsx";
 import Stack from "../ui/Stack.jsx";
 import PartyList from "./PartyList.jsx";
+import StandFigures from "./StandFigures.jsx";
 import StandHeader from "./StandHeader.jsx";
 
-const HEADER_IN_FOOTER = <StandHeader inFooter />;
+const FIGURES = <StandFigures style={{ width: "55%", paddingHorizontal: 8 }} />;
 
 /** A phone has no room for the floor beside the list, so the floor takes its place in seat mode. */
 export default function PhoneStand({ onSeat }) {
@@ -17,11 +18,7 @@ export default function PhoneStand({ onSeat }) {
 			{(isSeating || !isWide) && <StandHeader />}
 			<Stack grow>
 				<Pane shown={!isSeating}>
-					<PartyList
-						columns={isWide ? 2 : 1}
-						besideAdd={isWide && HEADER_IN_FOOTER}
-						onSeat={onSeat}
-					/>
+					<PartyList columns={isWide ? 2 : 1} besideAdd={isWide && FIGURES} onSeat={onSeat} />
 				</Pane>
 				<Pane name="Seating" shown={isSeating}>
 					<LiveFloor />
