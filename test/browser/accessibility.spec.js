@@ -1,6 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect, test } from "../support/browser.js";
 import { PHONE, TABLET } from "../support/chromium.js";
+import { comeToRest } from "../support/rest.js";
 import { demoManager, TOURS } from "../support/tour.js";
 
 const { guestPages, ...appTours } = TOURS;
@@ -41,6 +42,7 @@ for (const [tour, screen, scheme] of RUNS) {
 			open: (staff) => open(staff, { ...screen, preferences: { scheme } }),
 			newDevice: () => newDevice({ ...screen, colorScheme: scheme }),
 			async stop(place, { page }) {
+				await comeToRest(page);
 				const { violations } = await new AxeBuilder({ page }).analyze();
 				const found = violations
 					.filter(matters)

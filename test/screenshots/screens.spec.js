@@ -1,5 +1,6 @@
 import { test } from "../support/browser.js";
 import { PHONE, TABLET, UPRIGHT_TABLET } from "../support/chromium.js";
+import { comeToRest } from "../support/rest.js";
 import { demoManager, TOURS } from "../support/tour.js";
 
 const SCREENS = { tablet: TABLET, upright: UPRIGHT_TABLET, phone: PHONE };
@@ -8,14 +9,6 @@ const LOOKS = {
 	light: { scheme: "light" },
 	largest: { scheme: "dark", textSize: "largest" },
 };
-
-const briefAnimationsEnded = () =>
-	Promise.allSettled(
-		document
-			.getAnimations()
-			.filter(({ effect }) => effect.getComputedTiming().endTime < 1000)
-			.map(({ finished }) => finished),
-	);
 
 async function lengthenNames(manager) {
 	const { parties } = await manager.snapshot();
@@ -45,7 +38,7 @@ for (const [size, screen] of Object.entries(SCREENS)) {
 					open: (staff) => open(staff, { ...screen, preferences }),
 					newDevice: () => newDevice({ ...screen, colorScheme: preferences.scheme }),
 					async stop(place, { page }) {
-						await page.evaluate(briefAnimationsEnded);
+						await comeToRest(page);
 						await page.screenshot({
 							path: `screenshots/${size}-${look}/${place}.png`,
 							caret: "initial",
