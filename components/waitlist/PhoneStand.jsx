@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useLayout } from "../../hooks/useLayout.js";
 import { useIsSeating } from "../../hooks/useSeatMode.js";
 import LiveFloor from "../floor/LiveFloor.jsx";
@@ -6,8 +7,6 @@ import Stack from "../ui/Stack.jsx";
 import PartyList from "./PartyList.jsx";
 import StandFigures from "./StandFigures.jsx";
 import StandHeader from "./StandHeader.jsx";
-
-const FIGURES = <StandFigures style={{ width: "55%", paddingHorizontal: 8 }} />;
 
 /** A phone has no room for the floor beside the list, so the floor takes its place in seat mode. */
 export default function PhoneStand({ onSeat }) {
@@ -18,7 +17,11 @@ export default function PhoneStand({ onSeat }) {
 			{(isSeating || !isWide) && <StandHeader />}
 			<Stack grow>
 				<Pane shown={!isSeating}>
-					<PartyList columns={isWide ? 2 : 1} besideAdd={isWide && FIGURES} onSeat={onSeat} />
+					<PartyList
+						columns={isWide ? 2 : 1}
+						besideAdd={isWide && <StandFigures style={styles.figures} />}
+						onSeat={onSeat}
+					/>
 				</Pane>
 				<Pane name="Seating" shown={isSeating}>
 					<LiveFloor />
@@ -27,3 +30,8 @@ export default function PhoneStand({ onSeat }) {
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	// Toasts cover these, so the switch stands away from where their buttons come and go.
+	figures: { width: 416, flexDirection: "row-reverse", paddingHorizontal: 8 },
+});

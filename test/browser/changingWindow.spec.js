@@ -72,3 +72,18 @@ test("a phone on its side shows whose conversation it is", async ({ server, mana
 	await expect(sheet.text("Nearly there")).toBeInViewport();
 	await expect(sheet.frame.getByRole("heading", { name: "Sam" })).toBeInViewport();
 });
+
+test("a late tap for a toast cannot close the list, on a phone on its side", async ({
+	manager,
+	open,
+}) => {
+	await manager.addTable("T1");
+	await manager.addParty("Sam");
+	const app = await open(manager, PHONE_ON_SIDE);
+	await app.seat("Sam", "T1");
+	const [undo, toggle] = [
+		await app.button("Undo").boundingBox(),
+		await app.toggle("List open").boundingBox(),
+	];
+	expect(toggle.x + toggle.width).toBeLessThan(undo.x);
+});
